@@ -1,0 +1,166 @@
+import { bisector, max } from 'd3-array';
+import { datesIn, phoneDate, shiftDate, type DateRange, type NightDate } from '../calendar/dates';
+import { comesWithin, lengthOf, spanAround, type TimeSpan } from '../calendar/durations';
+import { AFTER_WAKING, BEFORE_BED, LONGEST_CHOSEN_SLEEP, NEARBY_SLEEP } from '../clinical';
+import type { SleepSample } from '../health';
+import { frameNight, frameWhereSlept, type Neighbours } from './frame';
+import { startsIn, type NightFrame, type NightRecord } from './record';
+import { mergeSleep, type TrackedSession } from './sleepSessions';
+import {
+  indexesIn,
+  NO_READINGS,
+  ORIGINS,
+  overlaySeries,
+  sliceSeries,
+  type Feed,
+  type Series,
+  type Trace,
+} from './trace';
+
+/** What one read of the health store, or one file, brought. */
+export interface Delivery {
+  feed: Feed;
+  sleep: readonly SleepSample[];
+  /** The first nights that the two reads cover whole. Earlier nights are left as they are. */
+  feedFrom?: NightDate;
+  sleepFrom?: NightDate;
+  now: number;
+}
+
+type SessionFinder = (day: TimeSpan) => TrackedSession[];
+
+/** The nights that a delivery can touch, or null when it is empty. */
+export function datesReached({ feed, sleep }: Pick<Delivery, 'feed' | 'sleep'>): DateRange | null {
+  const spans = [feed.sensor, feed.fingerSticks]
+    .filter(({ times }) => times.length > 0)
+    .map(({ times }): TimeSpan => ({ start: times[0], end: times[times.length - 1] }))
+    .concat(sleep);
+  if (spans.length === 0) return null;
+  const { start, end } = spanAround(spans[0], spans);
+  return { from: shiftDate(phoneDate(start), -1), to: shiftDate(phoneDate(end), 1) };
+}
+
+/** Any window that this night could be given, by a tracker or by the user, lies in here. */
+function possibleWindows(day: TimeSpan, sessions: readonly TimeSpan[]): TimeSpan {
+  const chosen = { start: day.start, end: day.end + LONGEST_CHOSEN_SLEEP };
+  return spanAround(
+    chosen,
+    sessions.filter((session) => startsIn(day, session)),
+  );
+}
+
+/** Finds a night's own sessions, and those that could come near its window. */
+function sessionFinder(sessions: TrackedSession[]): SessionFinder {
+  const byStart = bisector((session: TrackedSession) => session.start);
+  const reach = (max(sessions, lengthOf) ?? 0) + NEARBY_SLEEP;
+  return (day) => {
+    const candidates = sessions.slice(
+      byStart.left(sessions, day.start - reach),
+      byStart.right(sessions, day.end + LONGEST_CHOSEN_SLEEP + reach),
+    );
+    const windows = possibleWindows(day, candidates);
+    return candidates.filter((session) => comesWithin(session, windows, NEARBY_SLEEP));
+  };
+}
+
+function monitorsIn(sensor: Feed['sensor'], span: TimeSpan, known: string[]): string[] {
+  const names = new Set(known);
+  const { sources } = sensor;
+  const [from, to] = indexesIn(sensor, span);
+  for (let index = from; index < to; index++) {
+    if (index === from || sources[index] !== sources[index - 1]) names.add(sources[index]);
+  }
+  return [...names];
+}
+
+function tracesWith(stored: Trace[], feed: Feed, span: TimeSpan): Trace[] {
+  const fresh = sliceSeries(feed.sensor, span);
+  if (fresh.times.length === 0) return stored;
+  const { origin } = feed;
+  const earlier = stored.find((trace) => trace.origin === origin);
+  const { times, values } = overlaySeries(earlier ?? NO_READINGS, fresh);
+  const monitors = monitorsIn(feed.sensor, span, earlier?.monitors ?? []);
+  return [...stored.filter((trace) => trace !== earlier), { times, values, origin, monitors }].sort(
+    (a, b) => ORIGINS.indexOf(a.origin) - ORIGINS.indexOf(b.origin),
+  );
+}
+
+function hasReadingsIn(series: Series, span: TimeSpan): boolean {
+  const [from, to] = indexesIn(series, span);
+  return to > from;
+}
+
+/** Fresh sleep replaces stored sleep, unless it lacks the night's own. */
+function settleSleep(
+  phoneFrame: NightFrame,
+  stored: NightRecord | undefined,
+  findSessions: SessionFinder | null,
+  now: number,
+  around: Neighbours,
+): { frame: NightFrame; sessions: TrackedSession[] } {
+  const isOwn = (session: TimeSpan): boolean => startsIn(phoneFrame.day, session);
+  const kept = stored ? mergeSleep(stored.sleep) : [];
+  const fresh = findSessions?.(phoneFrame.day) ?? [];
+  const freshOwn = fresh.find(isOwn);
+  const hadOwn = kept.some(isOwn);
+  if (!findSessions || fresh.length === 0 || (hadOwn && !freshOwn)) {
+    return { frame: phoneFrame, sessions: kept };
+  }
+  if (hadOwn || !freshOwn) return { frame: phoneFrame, sessions: fresh };
+  const frame = frameWhereSlept(phoneFrame, freshOwn.samples[0], now, around);
+  return { frame, sessions: frame === phoneFrame ? fresh : findSessions(frame.day) };
+}
+
+/**
+ * Cuts a delivery into the records of a range of nights, on top of what is stored. A night is first
+ * stored when it has a reading, and what the delivery lacks is never taken from it.
+ */
+export function assembleNights(
+  delivery: Delivery,
+  range: DateRange,
+  storedRecords: readonly NightRecord[],
+): NightRecord[] {
+  const { feed, now, feedFrom = '', sleepFrom = '' } = delivery;
+  const findSessions = sessionFinder(mergeSleep(delivery.sleep));
+  const known = new Map(storedRecords.map((record) => [record.date, record]));
+  const dates = datesIn({ from: shiftDate(range.from, -1), to: shiftDate(range.to, 1) });
+  const assembled: NightRecord[] = [];
+
+  for (let index = 1; index < dates.length - 1; index++) {
+    const date = dates[index];
+    const stored = known.get(date);
+    const takesFeed = date >= feedFrom;
+    if (!stored && !takesFeed) continue;
+
+    const around = { before: known.get(dates[index - 1]), after: known.get(dates[index + 1]) };
+    const phoneFrame = frameNight(date, stored, now, around);
+    const finder = date >= sleepFrom ? findSessions : null;
+    const { frame, sessions } = settleSleep(phoneFrame, stored, finder, now, around);
+
+    const ownTime = spanAround(
+      frame.day,
+      sessions.filter((session) => startsIn(frame.day, session)),
+    );
+    const isEmpty = ![feed.sensor, feed.fingerSticks].some((each) => hasReadingsIn(each, ownTime));
+    if (!stored && isEmpty) continue;
+
+    const { start, end } = possibleWindows(frame.day, sessions);
+    const span = spanAround({ start: start - BEFORE_BED, end: end + AFTER_WAKING }, sessions);
+    const traces = stored?.traces ?? [];
+    const fingerSticks = stored?.fingerSticks ?? NO_READINGS;
+    const record: NightRecord = {
+      date,
+      zone: frame.zone,
+      zoneSeenAt: frame.zoneSeenAt,
+      day: frame.day,
+      sleep: ([] as SleepSample[]).concat(...sessions.map((session) => session.samples)),
+      traces: takesFeed ? tracesWith(traces, feed, span) : traces,
+      fingerSticks: takesFeed
+        ? overlaySeries(fingerSticks, sliceSeries(feed.fingerSticks, span))
+        : fingerSticks,
+    };
+    known.set(date, record);
+    assembled.push(record);
+  }
+  return assembled;
+}
