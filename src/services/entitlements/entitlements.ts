@@ -1,0 +1,6 @@
+export type PurchaseOutcome = 'success' | 'cancel' | 'failure';
+
+export interface Entitlements {
+  isUnlocked(): Promise<boolean>;
+  purchase(productId: string): Promise<PurchaseOutcome>;
+}

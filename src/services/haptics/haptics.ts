@@ -1,0 +1,5 @@
+export type HapticCue = 'pageTurn' | 'dawn';
+
+export interface Haptics {
+  play(cue: HapticCue): void;
+}
