@@ -20,9 +20,3 @@ export function inUnit(mgdl: number, unit: GlucoseUnit): number {
 export function toMgdl(value: number, unit: GlucoseUnit): number {
   return unit === 'mg/dL' ? value : value * MGDL_PER_MMOL;
 }
-
-/** The least whole mg/dL that is shown as this figure, so that number and label agree. */
-export function thresholdFor(value: number, unit: GlucoseUnit): number {
-  if (unit === 'mg/dL') return Math.round(value);
-  return Math.ceil(toMgdl(Math.round(value * 10) / 10 - 0.05, unit));
-}

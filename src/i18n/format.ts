@@ -47,7 +47,7 @@ export interface Format {
 }
 
 export const NO_FIGURE = '—';
-const NO_BREAK = '\u00a0';
+export const NO_BREAK = '\u00a0';
 
 /** The app speaks English, with the day and the month in the phone's order. */
 function englishLike(languageTag: string): string {

@@ -43,3 +43,20 @@ export function instantOf(zone: NightZone, wall: number): number {
   const byLaterOffset = wall - zone.change.offset * MINUTE;
   return byLaterOffset >= zone.change.at ? byLaterOffset : byFirstOffset;
 }
+
+/** Gives a named zone's offset at any instant. Throws on a name that the system does not know. */
+export function offsetsOfZone(timeZone: string): (time: number) => number {
+  const clock = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return (time) => {
+    const [month, day, year, hour, minute] = clock.format(time).match(/\d+/g)!.map(Number);
+    return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE - Math.floor(time / MINUTE);
+  };
+}

@@ -22,7 +22,8 @@ export function nadirWasAtBedtime(night: AnalyzableNight): boolean {
 /** The top of a rise that went on after getting up. */
 export function continuedRise(night: AnalyzableNight): GlucosePoint | null {
   const top = extremeIn(night.trace, afterWaking(night), 'highest');
-  return top && top.mgdl - night.wakingMgdl >= CONTINUED_RISE_MGDL ? top : null;
+  const wentOn = night.riseMgdl > 0 && top && top.mgdl - night.wakingMgdl >= CONTINUED_RISE_MGDL;
+  return wentOn ? top : null;
 }
 
 /** A low that the chart shows after waking, beyond the span that `night.low` covers. */

@@ -1,0 +1,27 @@
+import type { Format } from '../format';
+
+export const settingsText = {
+  patterns: 'Patterns',
+  patternsNote: (unit: string) => `In ${unit}. A change relabels every night at once.`,
+  range: 'Target range',
+  unit: 'Unit',
+  thresholds: {
+    riseThreshold: { title: 'Rise threshold', detail: 'From nadir to waking' },
+    hypoThreshold: { title: 'Hypo threshold', detail: 'Somogyi starts under it' },
+    rangeLow: { title: 'Range low', detail: 'Still counts as in range' },
+    rangeHigh: { title: 'Range high', detail: 'Still counts as in range' },
+  },
+  inUnit: (title: string, unit: string) => `${title}, ${unit}`,
+  step: (title: string, direction: number) =>
+    `${direction > 0 ? 'Raise' : 'Lower'} ${title.toLowerCase()}`,
+  outOfBounds: (min: number, max: number, kept: number, format: Format) =>
+    `Enter ${format.unit === 'mg/dL' ? 'a whole number' : 'a number with one decimal'} from ${format.figure(min)} to ${format.glucose(max)}. It is still ${format.figure(kept)}.`,
+  sleep: 'Sleep',
+  sleepSource: 'Sleep source',
+  manual: 'Manual',
+  hoursNote: {
+    health:
+      'Your usual hours stand in when no sleep was recorded, and time the morning notification.',
+    manual: 'Every night uses these hours.',
+  },
+};
