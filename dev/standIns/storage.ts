@@ -65,3 +65,13 @@ export function storageUnder(prefix: string, store: KeyValueStore): KeyValueStor
     multiRemove: (keys) => store.multiRemove(keys.map(full)),
   };
 }
+
+/** A store that answers only once it has been prepared. */
+export function storageAfter(prepared: Promise<void>, store: KeyValueStore): KeyValueStore {
+  return {
+    getAllKeys: () => prepared.then(() => store.getAllKeys()),
+    multiGet: (keys) => prepared.then(() => store.multiGet(keys)),
+    multiSet: (entries) => prepared.then(() => store.multiSet(entries)),
+    multiRemove: (keys) => prepared.then(() => store.multiRemove(keys)),
+  };
+}

@@ -1,0 +1,1 @@
+export { HoursSheet as default } from '@/features/night/HoursSheet';

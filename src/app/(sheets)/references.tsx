@@ -1,0 +1,1 @@
+export { ReferencesSheet as default } from '@/features/references/ReferencesSheet';

@@ -1,0 +1,69 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/design/components/Icon';
+import { Text } from '@/design/components/Text';
+import { Touchable } from '@/design/components/Touchable';
+import { flow } from '@/design/layout';
+import { useLook } from '@/design/theme';
+import { corner, space } from '@/design/tokens';
+import { commonText } from '@/i18n/catalogue/common';
+
+const TABS = [
+  { name: 'index', icon: 'dawn' },
+  { name: 'settings', icon: 'settings' },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { palette } = useLook();
+  const surface = { backgroundColor: palette.card, borderColor: palette.line };
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, surface, { paddingBottom: Math.max(space.tight, insets.bottom) }]}
+    >
+      {TABS.map(({ name, icon }) => {
+        const active = state.routes[state.index].name === name;
+        const ink = active ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={active}
+            onPress={() => navigation.navigate(name)}
+            style={[flow.centre, styles.tab, active && { backgroundColor: palette.tint }]}
+          >
+            <Icon name={icon} ink={ink} size={22} />
+            <Text size="caption" strong ink={ink} maxFontSizeMultiplier={1.6}>
+              {commonText.tabs[name]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      detachInactiveScreens
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    paddingTop: space.tight,
+    borderTopWidth: 1,
+  },
+  tab: { minWidth: 88, minHeight: 52, padding: space.hair, borderRadius: corner.pill },
+});

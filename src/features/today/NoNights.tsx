@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/design/components/Button';
+import { Card } from '@/design/components/Card';
+import { Columns } from '@/design/components/Columns';
+import { MessageCard } from '@/design/components/MessageCard';
+import { InfoRow } from '@/design/components/Rows';
+import { commonText } from '@/i18n/catalogue/common';
+import { healthText } from '@/i18n/catalogue/health';
+import { todayText } from '@/i18n/catalogue/today';
+import { refresh } from '@/state/refresh';
+import { useApp, useAppState } from '../shell/appContext';
+import { DeniedCard, PermissionSteps } from '../welcome/DeniedCard';
+
+function Situation(): ReactElement {
+  const app = useApp();
+  const { store } = app.services.health;
+  const status = useAppState((state) => (state.refreshing ? undefined : state.lastRead?.glucose));
+  const hasReadings = useAppState((state) => state.storedDates.length > 0);
+  const retry = (label: string): ReactElement => (
+    <Button icon="retry" label={label} onPress={() => refresh(app)} />
+  );
+
+  if (!status) return <MessageCard title={healthText.reading(store)} />;
+  if (status === 'denied') return <DeniedCard />;
+  if (status !== 'ok') {
+    return (
+      <MessageCard icon="warning" {...healthText.problem(status, store)}>
+        {retry(commonText.retry)}
+      </MessageCard>
+    );
+  }
+  if (hasReadings) return <MessageCard icon="sleep" {...todayText.firstNightAhead} />;
+  return (
+    <>
+      <MessageCard icon="glucose" {...todayText.empty}>
+        {retry(todayText.checkAgain)}
+      </MessageCard>
+      {store === 'appleHealth' && (
+        <Card icon="lock" order={1} {...todayText.hiddenDenial}>
+          <PermissionSteps tone="quiet" />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function NoNights(): ReactElement {
+  const { store } = useApp().services.health;
+  const needsHelp = useAppState(
+    (state) => state.lastRead !== null && state.storedDates.length === 0,
+  );
+  const help = (
+    <Card icon="health" title={todayText.monitorHelp} order={2}>
+      {todayText.monitors(store).map((monitor) => (
+        <InfoRow key={monitor.title} {...monitor} />
+      ))}
+    </Card>
+  );
+  return needsHelp ? <Columns first={<Situation />} second={help} /> : <Situation />;
+}
