@@ -136,7 +136,7 @@ function simulateDay(date: NightDate, seed: number): Life {
   };
 }
 
-export function simulate(dates: DateRange, seed: number = 0): Life {
+export function simulate(dates: DateRange, seed: number = 5): Life {
   const days = datesIn(dates).map((date) => simulateDay(date, seed));
   return {
     glucose: days.flatMap((day) => day.glucose),

@@ -76,9 +76,7 @@ function dateWriter(languageTag: string): Format['date'] {
 
 export function createFormat(locale: Locale, unit: GlucoseUnit): Format {
   const date = dateWriter(locale.languageTag);
-  const size = (mgdl: number): string =>
-    Math.abs(inUnit(mgdl, unit)).toFixed(unit === 'mg/dL' ? 0 : 1);
-  const figure = (mgdl: number): string => (inUnit(mgdl, unit) < 0 ? '−' : '') + size(mgdl);
+  const figure = (mgdl: number): string => decimal(inUnit(mgdl, unit), unit === 'mg/dL' ? 0 : 1);
   const signed = (mgdl: number): string => (inUnit(mgdl, unit) > 0 ? '+' : '') + figure(mgdl);
   const clock = (time: ClockTime): string => {
     if (locale.uses24Hour) return time;
@@ -106,6 +104,11 @@ export function createFormat(locale: Locale, unit: GlucoseUnit): Format {
     // 1 January 2023 was a Sunday.
     weekday: (weekday, style) => date(`2023-01-0${weekday + 1}`, style),
   };
+}
+
+export function decimal(value: number, digits: number): string {
+  const size = Math.abs(value).toFixed(digits);
+  return value < 0 && Number(size) > 0 ? `−${size}` : size;
 }
 
 /** Never rounds a little to nothing, or nearly all to all. */

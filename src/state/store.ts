@@ -1,12 +1,13 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { phoneDate, type NightDate } from '@/core/calendar/dates';
-import type { CustomTag, Journal } from '@/core/journal/journal';
+import { allTags, type CustomTag, type Journal, type Tag } from '@/core/journal/journal';
 import { createAnalyzer } from '@/core/night/analyzer';
 import type { NightAnalysis } from '@/core/night/night';
 import type { NightRecord } from '@/core/night/record';
 import type { Correction } from '@/core/night/sleepWindow';
 import { resolveSettings, type Choices, type Settings } from '@/core/settings';
+import { builtInTagNames } from '@/i18n/catalogue/journal';
 import { createFormat, type Format } from '@/i18n/format';
 import type { Device } from '@/services/device/device';
 import type { HealthProblem } from '@/services/health/healthSource';
@@ -46,6 +47,7 @@ interface Derived {
   today: NightDate;
   settings: Settings;
   format: Format;
+  tags: readonly Tag[];
   /** Oldest first. */
   nights: readonly NightAnalysis[];
 }
@@ -93,12 +95,13 @@ export function createAppStore(device: Device): Store {
       sameLocale && last.format.unit === settings.unit
         ? last.format
         : createFormat(locale, settings.unit);
-    const { records, corrections } = facts;
+    const { records, corrections, customTags } = facts;
+    const tags = last?.customTags === customTags ? last.tags : allTags(builtInTagNames, customTags);
     const fresh = analyze({ records, corrections, settings, now });
     const sameNights =
       last?.nights.length === fresh.length && fresh.every((night, at) => night === last.nights[at]);
     const nights = sameNights ? last.nights : fresh;
-    return { ...facts, today: phoneDate(now), settings, format, nights };
+    return { ...facts, today: phoneDate(now), settings, format, tags, nights };
   }
 
   const { getState, getInitialState, setState, subscribe } = createStore(() => derive(BLANK));

@@ -15,6 +15,7 @@ export const BUILT_IN_TAGS = [
 export type BuiltInTag = (typeof BUILT_IN_TAGS)[number];
 
 export const NOTE_LIMIT = 500;
+export const TAG_LIMIT = 30;
 
 export interface JournalEntry {
   id: string;
@@ -43,6 +44,24 @@ export interface Tag {
   builtIn: boolean;
 }
 
-export function isBuiltInTag(key: string): key is BuiltInTag {
-  return (BUILT_IN_TAGS as readonly string[]).includes(key);
+export function allTags(
+  builtInNames: Record<BuiltInTag, string>,
+  customTags: readonly CustomTag[],
+): Tag[] {
+  const own = customTags
+    .filter((tag) => !tag.removed)
+    .map(({ key, label }) => ({ key, label, builtIn: false }))
+    .sort((a, b) => (a.label.toLowerCase() < b.label.toLowerCase() ? -1 : 1));
+  return [
+    ...BUILT_IN_TAGS.map((key) => ({ key, label: builtInNames[key], builtIn: true })),
+    ...own,
+  ];
+}
+
+export function tagLabels(entry: JournalEntry | undefined, tags: readonly Tag[]): string[] {
+  return tags.filter(({ key }) => entry?.tags.includes(key)).map(({ label }) => label);
+}
+
+export function toggled<Key>(keys: readonly Key[], key: Key): Key[] {
+  return keys.includes(key) ? keys.filter((each) => each !== key) : [...keys, key];
 }

@@ -82,6 +82,10 @@ export function isAnalyzable(night: NightAnalysis): night is AnalyzableNight {
   return night.classification !== 'insufficient';
 }
 
+export function hasAnyLow(night: NightAnalysis): boolean {
+  return night.low !== null || night.lowFingerStick !== null;
+}
+
 export function windowOf(night: NightMeasures): TimeSpan {
   return { start: night.windowStart, end: night.windowEnd };
 }

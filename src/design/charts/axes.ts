@@ -28,9 +28,13 @@ const HEADROOM = 9;
 const LABEL_GAP = 6;
 
 /** What is left for the data once the axes, and `rowsAbove` lines of labels, have their room. */
-export function plotOf({ width, height, fontSize }: Canvas, rowsAbove: number = 0): Box {
+export function plotOf(
+  { width, height, fontSize }: Canvas,
+  rowsAbove: number = 0,
+  widestLabel: string = '00.0',
+): Box {
   return {
-    left: textWidth('+000', fontSize) + LABEL_GAP,
+    left: textWidth(widestLabel, fontSize) + LABEL_GAP,
     right: width - 1,
     top: rowsAbove * fontSize * 1.6,
     bottom: height - fontSize * 1.9,

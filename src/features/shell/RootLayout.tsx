@@ -53,6 +53,8 @@ export function RootLayout(): ReactElement | null {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="night/[date]" />
           <Stack.Screen name="(sheets)/hours/[date]" options={SHEET} />
+          <Stack.Screen name="(sheets)/journal/[date]" options={SHEET} />
+          <Stack.Screen name="(sheets)/tags" options={SHEET} />
         </Stack.Protected>
         <Stack.Protected guard={!welcomed}>
           <Stack.Screen name="welcome" />

@@ -11,6 +11,7 @@ import { commonText } from '@/i18n/catalogue/common';
 
 const TABS = [
   { name: 'index', icon: 'dawn' },
+  { name: 'trends', icon: 'trends' },
   { name: 'settings', icon: 'settings' },
 ] as const;
 

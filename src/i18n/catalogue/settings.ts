@@ -16,6 +16,12 @@ export const settingsText = {
     `${direction > 0 ? 'Raise' : 'Lower'} ${title.toLowerCase()}`,
   outOfBounds: (min: number, max: number, kept: number, format: Format) =>
     `Enter ${format.unit === 'mg/dL' ? 'a whole number' : 'a number with one decimal'} from ${format.figure(min)} to ${format.glucose(max)}. It is still ${format.figure(kept)}.`,
+  injection: {
+    title: 'Injection day',
+    caption:
+      'For a weekly medicine, so that Trends can show your dose week. If a day differs, tag the night after it “Injection day”. This stays on this device.',
+  },
+  noInjection: 'None',
   sleep: 'Sleep',
   sleepSource: 'Sleep source',
   manual: 'Manual',

@@ -1,0 +1,1 @@
+export { JournalSheet as default } from '@/features/journal/JournalSheet';

@@ -1,0 +1,1 @@
+export { TagsSheet as default } from '@/features/journal/TagsSheet';

@@ -1,0 +1,1 @@
+export { TrendsTab as default } from '@/features/trends/TrendsTab';
