@@ -60,3 +60,6 @@ export const darkPalette: Palette = {
   band: '#1B2B39',
   scrim: '#000000B3',
 };
+
+/** The colours that clinicians know the five bands by, from very low to very high. */
+export const CONSENSUS_BAND_COLOURS = ['#8B0000', '#E0252B', '#3DA64A', '#FFE01B', '#F79420'];

@@ -23,8 +23,6 @@ export interface ValueAxis {
   labels: Label[];
 }
 
-/** Keeps a mark at the highest or lowest value inside the plot. */
-const HEADROOM = 9;
 const LABEL_GAP = 6;
 
 /** What is left for the data once the axes, and `rowsAbove` lines of labels, have their room. */
@@ -61,7 +59,9 @@ export function valueAxis({
   write,
 }: ValueAxisInput): ValueAxis {
   const [least, most] = [Math.min(...values, ...landmarks), Math.max(...values, ...landmarks)];
-  const y = scaleLinear([least, most], [plot.bottom - HEADROOM, plot.top + HEADROOM]);
+  // Keeps a mark at the highest or lowest value inside the plot.
+  const headroom = fontSize * 0.8;
+  const y = scaleLinear([least, most], [plot.bottom - headroom, plot.top + headroom]);
   const round = ticks(inUnit(least, format.unit), inUnit(most, format.unit), 3)
     .map((tick) => toMgdl(tick, format.unit))
     .filter((mgdl) => mgdl >= least && mgdl <= most);

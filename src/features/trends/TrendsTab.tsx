@@ -12,6 +12,7 @@ import { flow } from '@/design/layout';
 import { commonText } from '@/i18n/catalogue/common';
 import { trendsText } from '@/i18n/catalogue/trends';
 import { trendsInput } from '@/state/trendsInput';
+import { ExportCard } from '../report/ExportCard';
 import { useAppState, useFormat } from '../shell/appContext';
 import { ReferencesButton } from '../shell/HeaderButtons';
 import { useLoaded } from '../shell/useLoaded';
@@ -57,6 +58,7 @@ export function TrendsTab(): ReactElement {
       {loaded && <SleepLinkCard trends={trends} />}
       {loaded && <DoseWeekCard days={trends.doseWeek} />}
       <CalendarCard latest={input.end} />
+      <ExportCard end={input.end} />
     </>
   );
   return (

@@ -159,6 +159,10 @@ export function ruleSentence(night: NightAnalysis, format: Format): string {
   }[night.classification];
 }
 
+export function steloCaution(format: Format): string {
+  return `Stelo may read nothing under ${format.glucose(STELO_FLOOR_MGDL)}, so a low cannot be ruled out.`;
+}
+
 /** What a careful reader should know before trusting the figures. */
 export function cautions(night: NightAnalysis, format: Format): string[] {
   const laterLow = lowAfterWaking(night, night.trace);
@@ -166,8 +170,7 @@ export function cautions(night: NightAnalysis, format: Format): string[] {
   return [
     laterLow && `Low after waking: ${readingAt(night, laterLow, format)}.`,
     laterMeterLow && `Low finger-stick after waking: ${meterAt(night, laterMeterLow, format)}.`,
-    mayHideLow(night) &&
-      `Stelo reads nothing under ${format.glucose(STELO_FLOOR_MGDL)}, so a low cannot be ruled out.`,
+    mayHideLow(night) && steloCaution(format),
     night.low?.brief && 'The dip was shorter than 15 minutes. Lying on the sensor can cause one.',
     ...clippedFigures(night).map(
       ({ mgdl, edge }) =>
