@@ -4,7 +4,7 @@ import { TIMED_OUT, within } from '@/core/async';
 import { datesIn, phoneDate, shiftDate, wallMidnight, type NightDate } from '@/core/calendar/dates';
 import { DAY, SECOND } from '@/core/calendar/durations';
 import { assembleNights, datesReached, type Delivery } from '@/core/night/assemble';
-import { cleanReadings } from '@/core/night/trace';
+import { cleanReadings } from '@/core/night/feed';
 import { readMarksKind, type ReadMarks } from '@/db/kinds';
 import { nightKind } from '@/db/nightKind';
 import { ONLY, put } from '@/db/recordKind';

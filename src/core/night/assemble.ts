@@ -3,19 +3,12 @@ import { datesIn, phoneDate, shiftDate, type DateRange, type NightDate } from '.
 import { comesWithin, lengthOf, spanAround, type TimeSpan } from '../calendar/durations';
 import { AFTER_WAKING, BEFORE_BED, LONGEST_CHOSEN_SLEEP, NEARBY_SLEEP } from '../clinical';
 import type { SleepSample } from '../health';
+import type { Feed, SourcedSeries } from './feed';
 import { frameNight, frameWhereSlept, type Neighbours } from './frame';
 import { startsIn, type NightFrame, type NightRecord } from './record';
+import { indexesIn, sliceSeries, spanOfReadings, type Series } from './series';
 import { mergeSleep, type TrackedSession } from './sleepSessions';
-import {
-  indexesIn,
-  NO_READINGS,
-  ORIGINS,
-  overlaySeries,
-  sliceSeries,
-  type Feed,
-  type Series,
-  type Trace,
-} from './trace';
+import { overlayTrace, type Origin, type Trace } from './trace';
 
 /** What one read of the health store, or one file, brought. */
 export interface Delivery {
@@ -27,14 +20,14 @@ export interface Delivery {
   now: number;
 }
 
+type Readings = Pick<NightRecord, 'traces' | 'fingerSticks'>;
+
 type SessionFinder = (day: TimeSpan) => TrackedSession[];
 
 /** The nights that a delivery can touch, or null when it is empty. */
 export function datesReached({ feed, sleep }: Pick<Delivery, 'feed' | 'sleep'>): DateRange | null {
-  const spans = [feed.sensor, feed.fingerSticks]
-    .filter(({ times }) => times.length > 0)
-    .map(({ times }): TimeSpan => ({ start: times[0], end: times[times.length - 1] }))
-    .concat(sleep);
+  const read = spanOfReadings(feed.sensor, feed.fingerSticks);
+  const spans = read ? [read, ...sleep] : sleep;
   if (spans.length === 0) return null;
   const { start, end } = spanAround(spans[0], spans);
   return { from: shiftDate(phoneDate(start), -1), to: shiftDate(phoneDate(end), 1) };
@@ -63,26 +56,29 @@ function sessionFinder(sessions: TrackedSession[]): SessionFinder {
   };
 }
 
-function monitorsIn(sensor: Feed['sensor'], span: TimeSpan, known: string[]): string[] {
-  const names = new Set(known);
-  const { sources } = sensor;
-  const [from, to] = indexesIn(sensor, span);
+function traceIn(series: SourcedSeries, origin: Origin, span: TimeSpan): Trace {
+  const { sources } = series;
+  const [from, to] = indexesIn(series, span);
+  const monitors = new Set<string>();
   for (let index = from; index < to; index++) {
-    if (index === from || sources[index] !== sources[index - 1]) names.add(sources[index]);
+    if (index === from || sources[index] !== sources[index - 1]) monitors.add(sources[index]);
   }
-  return [...names];
+  const { times, values } = sliceSeries(series, span);
+  return { times, values, origin, monitors: [...monitors] };
 }
 
-function tracesWith(stored: Trace[], feed: Feed, span: TimeSpan): Trace[] {
-  const fresh = sliceSeries(feed.sensor, span);
-  if (fresh.times.length === 0) return stored;
-  const { origin } = feed;
-  const earlier = stored.find((trace) => trace.origin === origin);
-  const { times, values } = overlaySeries(earlier ?? NO_READINGS, fresh);
-  const monitors = monitorsIn(feed.sensor, span, earlier?.monitors ?? []);
-  return [...stored.filter((trace) => trace !== earlier), { times, values, origin, monitors }].sort(
-    (a, b) => ORIGINS.indexOf(a.origin) - ORIGINS.indexOf(b.origin),
-  );
+function withFeed(stored: Readings, feed: Feed, span: TimeSpan): Readings {
+  const sensor = traceIn(feed.sensor, feed.origin, span);
+  const fingerSticks = traceIn(feed.fingerSticks, feed.origin, span);
+  const sensed = spanOfReadings(sensor);
+  // A finger-stick that is gone from among fresh readings was deleted: a typing slip, most likely.
+  const covered = spanOfReadings(sensor, fingerSticks);
+  return {
+    traces: sensed ? overlayTrace(stored.traces, sensor, sensed) : stored.traces,
+    fingerSticks: covered
+      ? overlayTrace(stored.fingerSticks, fingerSticks, covered)
+      : stored.fingerSticks,
+  };
 }
 
 function hasReadingsIn(series: Series, span: TimeSpan): boolean {
@@ -146,18 +142,16 @@ export function assembleNights(
 
     const { start, end } = possibleWindows(frame.day, sessions);
     const span = spanAround({ start: start - BEFORE_BED, end: end + AFTER_WAKING }, sessions);
-    const traces = stored?.traces ?? [];
-    const fingerSticks = stored?.fingerSticks ?? NO_READINGS;
+    const kept = stored ?? { traces: [], fingerSticks: [] };
+    const { traces, fingerSticks } = takesFeed ? withFeed(kept, feed, span) : kept;
     const record: NightRecord = {
       date,
       zone: frame.zone,
       zoneSeenAt: frame.zoneSeenAt,
       day: frame.day,
       sleep: ([] as SleepSample[]).concat(...sessions.map((session) => session.samples)),
-      traces: takesFeed ? tracesWith(traces, feed, span) : traces,
-      fingerSticks: takesFeed
-        ? overlaySeries(fingerSticks, sliceSeries(feed.fingerSticks, span))
-        : fingerSticks,
+      traces,
+      fingerSticks,
     };
     known.set(date, record);
     assembled.push(record);

@@ -2,7 +2,7 @@ import { MINUTE } from '../calendar/durations';
 import { BRIEF_DIP, LOW_MGDL, VERY_LOW_MGDL } from '../clinical';
 import { timeCounted } from './coverage';
 import type { Low, NightMeasures, Thresholds } from './night';
-import { extremeIn, indexesIn, type GlucosePoint } from './trace';
+import { extremeIn, indexesIn, type GlucosePoint } from './series';
 
 /** A lower hypo threshold changes the label, but never hides a reading under 70. */
 export function lowLimit({ hypoThreshold }: Pick<Thresholds, 'hypoThreshold'>): number {

@@ -7,10 +7,9 @@ import {
   WAKING_TOLERANCE,
 } from '../clinical';
 import { measureCoverage, type Coverage } from './coverage';
+import { pooled } from './feed';
 import type { NightMeasures, Shortfall } from './night';
 import type { NightRecord } from './record';
-import { mergeSleep } from './sleepSessions';
-import { chooseWindow, type SleepHours, type SleepSettings, type SleepWindow } from './sleepWindow';
 import {
   extremeIn,
   nearestIndex,
@@ -18,8 +17,10 @@ import {
   pointAt,
   sliceSeries,
   type GlucosePoint,
-  type Trace,
-} from './trace';
+} from './series';
+import { mergeSleep } from './sleepSessions';
+import { chooseWindow, type SleepHours, type SleepSettings, type SleepWindow } from './sleepWindow';
+import type { Trace } from './trace';
 
 const NO_TRACE: Trace = { ...NO_READINGS, origin: 'health', monitors: [] };
 
@@ -58,7 +59,7 @@ function measureTrace(
     lowSpan,
     trace,
     readings,
-    fingerSticks: record.fingerSticks,
+    fingerSticks: pooled(record.fingerSticks),
     readingCount: readings.times.length,
     step: coverage.step,
     coveragePct: coverage.coveragePct,

@@ -2,9 +2,10 @@ import type { NightDate } from '../calendar/dates';
 import type { TimeSpan } from '../calendar/durations';
 import type { NightZone } from '../calendar/zone';
 import type { Coverage } from './coverage';
+import type { GlucosePoint, Series } from './series';
 import type { SleepSession } from './sleepSessions';
 import type { WindowBasis } from './sleepWindow';
-import type { GlucosePoint, Series, Trace } from './trace';
+import type { Trace } from './trace';
 
 export const CLASSIFICATIONS = ['dawn', 'somogyi', 'none', 'insufficient'] as const;
 export type Classification = (typeof CLASSIFICATIONS)[number];

@@ -9,7 +9,8 @@ import {
 } from '../clinical';
 import { lowLimit } from './lows';
 import type { AnalyzableNight, NightAnalysis } from './night';
-import { extremeIn, sensorEdge, type GlucosePoint, type SensorEdge, type Series } from './trace';
+import { extremeIn, type GlucosePoint, type Series } from './series';
+import { sensorEdge, type SensorEdge } from './trace';
 
 function afterWaking(night: NightAnalysis): TimeSpan {
   return { start: night.windowEnd + 1, end: night.windowEnd + AFTER_WAKING };

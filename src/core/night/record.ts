@@ -2,7 +2,7 @@ import { wallMidnight, type NightDate } from '../calendar/dates';
 import { HOUR, type TimeSpan } from '../calendar/durations';
 import { instantOf, type NightZone } from '../calendar/zone';
 import type { SleepSample } from '../health';
-import type { Series, Trace } from './trace';
+import type { Trace } from './trace';
 
 /** Where a night lies in time. */
 export interface NightFrame {
@@ -18,7 +18,7 @@ export interface NightFrame {
 export interface NightRecord extends NightFrame {
   sleep: SleepSample[];
   traces: Trace[];
-  fingerSticks: Series;
+  fingerSticks: Trace[];
 }
 
 export const NOON = 12 * HOUR;

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { nearestIndex, pointAt, type GlucosePoint, type Series } from '@/core/night/trace';
+import { nearestIndex, pointAt, type GlucosePoint, type Series } from '@/core/night/series';
 import { Text } from '../components/Text';
 import { flow, useLayout } from '../layout';
 import { useLook } from '../theme';

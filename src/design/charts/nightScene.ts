@@ -11,7 +11,7 @@ import {
   type AnalyzableNight,
   type NightAnalysis,
 } from '@/core/night/night';
-import { pointsIn, type GlucosePoint } from '@/core/night/trace';
+import { pointsIn, type GlucosePoint } from '@/core/night/series';
 import { nightText } from '@/i18n/catalogue/night';
 import type { Format } from '@/i18n/format';
 import { lookOf } from '../nightLook';

@@ -2,7 +2,7 @@ import { extent, max, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { HOUR, lengthOf } from '@/core/calendar/durations';
 import { windowOf, type NightAnalysis } from '@/core/night/night';
-import { pointsIn } from '@/core/night/trace';
+import { pointsIn } from '@/core/night/series';
 import { trendsText } from '@/i18n/catalogue/trends';
 import type { Format } from '@/i18n/format';
 import { CLASS_LOOKS } from '../nightLook';

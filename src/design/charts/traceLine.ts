@@ -1,6 +1,6 @@
 import { line } from 'd3-shape';
 import { STEP_SLACK } from '@/core/clinical';
-import type { GlucosePoint } from '@/core/night/trace';
+import type { GlucosePoint } from '@/core/night/series';
 import type { Scale } from './axes';
 
 /** A line bridges one lost reading, and breaks at anything longer. */

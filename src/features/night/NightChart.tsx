@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { NightAnalysis } from '@/core/night/night';
-import { sliceSeries } from '@/core/night/trace';
+import { sliceSeries } from '@/core/night/series';
 import { CurveCursor } from '@/design/charts/CurveCursor';
 import { Legend, Swatch, SWATCH_CENTRE } from '@/design/charts/Legend';
 import { nightScene } from '@/design/charts/nightScene';

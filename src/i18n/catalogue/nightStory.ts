@@ -16,7 +16,8 @@ import {
   nadirWasAtBedtime,
   readingsExpectedAt,
 } from '@/core/night/observations';
-import { sensorEdge, type GlucosePoint } from '@/core/night/trace';
+import type { GlucosePoint } from '@/core/night/series';
+import { sensorEdge } from '@/core/night/trace';
 import {
   coverage,
   duration,
@@ -32,6 +33,10 @@ export function badgeOf(night: NightAnalysis): string {
   return night.reason === 'waiting'
     ? nightText.waitingBadge
     : nightText.badge[night.classification];
+}
+
+export function resultSentence(night: NightAnalysis, format: Format): string {
+  return `${badgeOf(night)}${isAnalyzable(night) ? `, ${format.change(night.riseMgdl)}` : ''}.`;
 }
 
 export function nightName(date: NightDate, today: NightDate, format: Format): string {
