@@ -28,7 +28,7 @@ function figureTiles(trends: Trends, format: Format): Markup {
     unit: '',
     basis: reportText.withoutReadings(days - nights.length),
   };
-  const tiles = [analyzed, ...periodFigures(trends, format)].map(
+  const tiles = [analyzed, ...Object.values(periodFigures(trends, format))].map(
     ({ title, value, unit, basis }) =>
       markup`<div><p>${title}</p><p><span class="big">${value}</span> ${unit}</p>${smallPrint(basis)}</div>`,
   );

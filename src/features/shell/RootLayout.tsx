@@ -54,6 +54,7 @@ export function RootLayout(): ReactElement | null {
           <Stack.Screen name="night/[date]" />
           <Stack.Screen name="(sheets)/hours/[date]" options={SHEET} />
           <Stack.Screen name="(sheets)/journal/[date]" options={SHEET} />
+          <Stack.Screen name="(sheets)/coach/[date]" options={SHEET} />
           <Stack.Screen name="(sheets)/tags" options={SHEET} />
         </Stack.Protected>
         <Stack.Protected guard={!welcomed}>

@@ -12,19 +12,21 @@ export function AveragesCard({ trends }: { trends: Trends }): ReactElement {
   const format = useFormat();
   return (
     <Card order={2}>
-      {periodFigures(trends, format).flatMap(({ title, basis, value, unit, change }, index) => [
-        index > 0 && <Divider key={index} />,
-        <View key={title} accessible>
-          <View style={flow.spread}>
-            <View style={flow.shrink}>
-              <Text strong>{title}</Text>
-              <Text size="caption">{basis}</Text>
+      {Object.values(periodFigures(trends, format)).flatMap(
+        ({ title, basis, value, unit, change }, index) => [
+          index > 0 && <Divider key={index} />,
+          <View key={title} accessible>
+            <View style={flow.spread}>
+              <View style={flow.shrink}>
+                <Text strong>{title}</Text>
+                <Text size="caption">{basis}</Text>
+              </View>
+              <Figure value={value} unit={unit} />
             </View>
-            <Figure value={value} unit={unit} />
-          </View>
-          {change && <Text size="caption">{change}</Text>}
-        </View>,
-      ])}
+            {change && <Text size="caption">{change}</Text>}
+          </View>,
+        ],
+      )}
     </Card>
   );
 }

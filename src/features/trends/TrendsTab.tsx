@@ -58,7 +58,7 @@ export function TrendsTab(): ReactElement {
       {loaded && <SleepLinkCard trends={trends} />}
       {loaded && <DoseWeekCard days={trends.doseWeek} />}
       <CalendarCard latest={input.end} />
-      <ExportCard end={input.end} />
+      <ExportCard />
     </>
   );
   return (

@@ -62,11 +62,13 @@ function lows({ period, before }: Trends): PeriodFigure {
   };
 }
 
-/** Lows, then the rise, then waking glucose. */
-export function periodFigures(trends: Trends, format: Format): PeriodFigure[] {
-  return [
-    lows(trends),
-    average(trends, 'averageRise', format),
-    average(trends, 'averageWaking', format),
-  ];
+export function periodFigures(
+  trends: Trends,
+  format: Format,
+): Record<'lows' | 'rise' | 'waking', PeriodFigure> {
+  return {
+    lows: lows(trends),
+    rise: average(trends, 'averageRise', format),
+    waking: average(trends, 'averageWaking', format),
+  };
 }

@@ -1,12 +1,12 @@
 import { MIN_CORRELATION_NIGHTS, MIN_TAG_NIGHTS } from '@/core/clinical';
-import { isAnalyzable, type NightAnalysis } from '@/core/night/night';
+import type { NightAnalysis } from '@/core/night/night';
 import type { DoseDay } from '@/core/trends/doseWeek';
 import type { Period } from '@/core/trends/period';
 import { isClear } from '@/core/trends/statistics';
 import type { TagEffect } from '@/core/trends/tagEffects';
 import type { Trends } from '@/core/trends/trends';
 import { counted, decimal, duration, sentences, type Format } from '../format';
-import { badgeOf, lowSentences } from './nightStory';
+import { lowSentences, resultSentence } from './nightStory';
 
 const nights = (count: number): string => counted(count, 'night');
 const verdict = (p: number): string => (isClear(p) ? 'a clear difference' : 'could be chance');
@@ -17,7 +17,7 @@ function nightInBrief(night: NightAnalysis, format: Format): string {
   return sentences(
     `${format.date(night.nightDate, 'long')}:`,
     lowSentences(night, format),
-    `${badgeOf(night)}${isAnalyzable(night) ? `, ${format.change(night.riseMgdl)}` : ''}.`,
+    resultSentence(night, format),
   );
 }
 

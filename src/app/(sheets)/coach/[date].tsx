@@ -1,0 +1,1 @@
+export { CoachSheet as default } from '@/features/coach/CoachSheet';
