@@ -1,13 +1,30 @@
-import { readFileSync } from 'node:fs';
-import { clockOf, contentsOf, type HealthFile } from '../scenarios/healthFile';
-import { runScenario } from '../scenarios/history';
+// npm run -s replay -- FILE [--ask QUESTION]...
+import { parseArgs } from 'node:util';
+import { isAnalyzable } from '@/core/night/night';
+import { coachReply } from '@/state/coachReply';
 import { nightLine } from './nightLine';
+import { replayFile } from './replayFile';
 
 async function main(): Promise<void> {
-  const file: HealthFile = JSON.parse(readFileSync(process.argv[2], 'utf8'));
-  const health = { contents: contentsOf(file) };
-  const app = await runScenario({ now: clockOf(file), health });
-  console.log(app.store.getState().nights.map(nightLine).join('\n'));
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { ask: { type: 'string', multiple: true } },
+  });
+  if (positionals.length !== 1)
+    throw new Error('Usage: npm run -s replay -- FILE [--ask QUESTION]...');
+  const app = await replayFile(positionals[0]);
+  const { nights } = app.store.getState();
+  if (!values.ask) return nights.forEach((night) => console.log(nightLine(night)));
+
+  const latest = nights.findLast(isAnalyzable);
+  if (!latest) throw new Error('The file has no analyzable night to ask about.');
+  for (const question of values.ask) {
+    const { kind, text, nights: cited } = await coachReply(app, latest, question);
+    console.log(JSON.stringify({ question, kind, text, nights: cited }));
+  }
 }
 
-void main();
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -38,6 +38,8 @@ export const BEFORE_BED = 30 * MINUTE;
 export const AFTER_WAKING = 2 * HOUR;
 /** A nadir this soon after the window opens is "at bedtime". */
 export const AT_BEDTIME = 30 * MINUTE;
+/** The rise starts when glucose last leaves this margin above the nadir. */
+export const NEAR_NADIR_MGDL = 10;
 /** A further climb of this much after waking is worth a mention. */
 export const CONTINUED_RISE_MGDL = 15;
 

@@ -73,7 +73,7 @@ export function resolveSettings(choices: Choices, region: string | null): Settin
   return { ...DEFAULTS, unit: unitOfRegion(region), ...Object.fromEntries(chosen) };
 }
 
-function hasPossibleHours(choices: Choices): boolean {
+export function hasPossibleHours(choices: Choices): boolean {
   const { manualBed: bed, manualWake: wake } = resolveSettings(choices, null);
   return hoursFault({ bed, wake }) === null;
 }

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@/services/storage/keyValueStore';
-import { fromText, ONLY, type Change, type RecordKind } from './recordKind';
+import { fromEnvelope, ONLY, type Change, type RecordKind } from './recordKind';
 
 export interface Database {
   /** Sorted. Reads no record. */
@@ -54,7 +54,7 @@ export function openDatabase(storage: KeyValueStore, onUnreadable: () => void): 
       const text = texts.get(keyOf(kind, id));
       if (text === null || text === undefined) continue;
       try {
-        values.set(id, fromText(kind, id, text));
+        values.set(id, fromEnvelope(kind, id, JSON.parse(text)));
       } catch {
         // With no room to move it, it stays where it is, and `commit` will not write over it.
         await setAside(keyOf(kind, id), text).catch(() => undefined);
@@ -82,7 +82,7 @@ export function openDatabase(storage: KeyValueStore, onUnreadable: () => void): 
         let old = before.get(key) ?? null;
         if (old === text) continue;
         try {
-          if (old !== null) fromText(kind, id, old);
+          if (old !== null) fromEnvelope(kind, id, JSON.parse(old));
         } catch {
           await setAside(key, old!);
           old = null;

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { REPLY_KINDS, type CoachMessage } from '@/core/coach/message';
 import type { CustomTag, JournalEntry } from '@/core/journal/journal';
 import { hoursFault, type Correction } from '@/core/night/sleepWindow';
-import { choicesSchema, clockTimeSchema, type Choices } from '@/core/settings';
+import { choicesSchema, clockTimeSchema, hasPossibleHours, type Choices } from '@/core/settings';
 import { nightDateSchema } from './nightKind';
 import { plainKind } from './recordKind';
 
@@ -52,7 +52,11 @@ export const chatKind = plainKind<CoachMessage[]>(
   ),
 );
 
-export const choicesKind = plainKind<Choices>('settings', 1, choicesSchema);
+export const choicesKind = plainKind<Choices>(
+  'settings',
+  1,
+  choicesSchema.check(z.refine(hasPossibleHours)),
+);
 
 /** When the user accepted the disclaimer. */
 export const welcomeKind = plainKind('welcome', 1, z.number());
@@ -74,3 +78,13 @@ export const announcedKind = plainKind('announced', 1, nightDateSchema);
 
 /** The JSON of the snapshot that the widgets and the watch hold. */
 export const snapshotKind = plainKind('snapshot', 1, z.string());
+
+/** The dates that one kind of file has brought, under the name of that kind. */
+export const importKind = plainKind(
+  'import',
+  1,
+  z.object({ from: nightDateSchema, to: nightDateSchema }),
+);
+
+/** When Health Connect was first seen to grant a permission. */
+export const firstGrantKind = plainKind('firstGrant', 1, z.number());

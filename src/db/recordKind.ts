@@ -29,14 +29,19 @@ export function plainKind<Value>(
   return { name, version, unpack: (data) => schema.parse(data), pack: (value) => value };
 }
 
-export function fromText<Value>(kind: RecordKind<Value>, id: string, text: string): Value {
-  const { v, data } = envelopeSchema.parse(JSON.parse(text));
+export function toEnvelope<Value>(kind: RecordKind<Value>, value: Value): unknown {
+  return { v: kind.version, data: kind.pack(value) };
+}
+
+/** Throws when the record cannot be read. */
+export function fromEnvelope<Value>(kind: RecordKind<Value>, id: string, envelope: unknown): Value {
+  const { v, data } = envelopeSchema.parse(envelope);
   if (v !== kind.version) throw new Error(`Unknown version ${v} of ${kind.name}`);
   return kind.unpack(data, id);
 }
 
 export function put<Value>(kind: RecordKind<Value>, id: string, value: Value): Change {
-  return { kind, id, text: JSON.stringify({ v: kind.version, data: kind.pack(value) }) };
+  return { kind, id, text: JSON.stringify(toEnvelope(kind, value)) };
 }
 
 export function drop(kind: RecordKind<unknown>, id: string): Change {

@@ -19,7 +19,7 @@ export function inSlices<Item>(items: readonly Item[]): Item[][] {
   );
 }
 
-async function readDates({ db }: App, dates: readonly NightDate[]): Promise<Loaded> {
+export async function readDates({ db }: App, dates: readonly NightDate[]): Promise<Loaded> {
   const [records, corrections, journal] = await Promise.all([
     db.read(nightKind, dates),
     db.read(correctionKind, dates),

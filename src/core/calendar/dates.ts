@@ -56,3 +56,8 @@ export function datesIn({ from, to }: DateRange): NightDate[] {
 export function isWithin(date: NightDate, { from, to }: DateRange): boolean {
   return date >= from && date <= to;
 }
+
+/** The shortest range that holds both. */
+export function rangeAround(a: DateRange, b: DateRange): DateRange {
+  return { from: a.from < b.from ? a.from : b.from, to: a.to > b.to ? a.to : b.to };
+}

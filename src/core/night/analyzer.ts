@@ -1,5 +1,5 @@
 import { phoneDate, type NightDate } from '../calendar/dates';
-import { classifyNight, isWaiting } from './classify';
+import { classifyNight, reasonAt } from './classify';
 import { measureNight } from './measure';
 import type { NightAnalysis, NightMeasures, Thresholds } from './night';
 import type { NightRecord } from './record';
@@ -50,7 +50,7 @@ export function createAnalyzer(): Analyzer {
       if (
         sameWindow &&
         last.thresholdKey === thresholdKey &&
-        (last.night.reason === 'waiting') === isWaiting(measures, now)
+        last.night.reason === reasonAt(measures, now)
       ) {
         return last.night;
       }

@@ -3,6 +3,7 @@ import { findLow, findLowFingerStick, lowLimit } from './lows';
 import {
   readingsReachWaking,
   type Classification,
+  type InsufficientReason,
   type NightAnalysis,
   type NightMeasures,
   type Thresholds,
@@ -16,12 +17,9 @@ function classificationOf(night: NightMeasures, thresholds: Thresholds): Classif
   return lowestBeforeRise < thresholds.hypoThreshold ? 'somogyi' : 'dawn';
 }
 
-export function isWaiting(night: NightMeasures, now: number): boolean {
-  return (
-    night.shortfall !== null &&
-    now - night.windowEnd < WAIT_FOR_READINGS &&
-    !readingsReachWaking(night)
-  );
+export function reasonAt(night: NightMeasures, now: number): InsufficientReason | null {
+  const mayYetCome = now - night.windowEnd < WAIT_FOR_READINGS && !readingsReachWaking(night);
+  return night.shortfall && mayYetCome ? 'waiting' : night.shortfall;
 }
 
 /** The part of the analysis that depends on the thresholds. */
@@ -46,7 +44,7 @@ export function classifyNight(
     belowPct: share(below),
     abovePct: share(above),
     classification: classificationOf(night, computedWith),
-    reason: isWaiting(night, now) ? 'waiting' : night.shortfall,
+    reason: reasonAt(night, now),
     low: findLow(night, underMgdl),
     lowFingerStick: findLowFingerStick(night, underMgdl),
     computedWith,

@@ -5,6 +5,7 @@ import {
   AT_BEDTIME,
   CONTINUED_RISE_MGDL,
   MONITOR_DELAY,
+  NEAR_NADIR_MGDL,
   STELO_FLOOR_MGDL,
 } from '../clinical';
 import { lowLimit } from './lows';
@@ -18,6 +19,11 @@ function afterWaking(night: NightAnalysis): TimeSpan {
 
 export function nadirWasAtBedtime(night: AnalyzableNight): boolean {
   return night.nadirTime - night.windowStart <= AT_BEDTIME;
+}
+
+export function riseStartTime(night: AnalyzableNight): number {
+  const { times, values } = night.readings;
+  return times[values.findLastIndex((mgdl) => mgdl <= night.nadirMgdl + NEAR_NADIR_MGDL)];
 }
 
 /** The top of a rise that went on after getting up. */

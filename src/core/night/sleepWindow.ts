@@ -38,7 +38,7 @@ export function hoursFault({ bed, wake }: SleepHours): 'tooShort' | 'tooLong' | 
 }
 
 export function windowOfHours(
-  frame: NightFrame,
+  frame: Pick<NightFrame, 'date' | 'zone'>,
   hours: SleepHours,
   basis: WindowBasis,
 ): SleepWindow {

@@ -31,6 +31,8 @@ export interface ShareAnchor {
 export interface PickedFile {
   bytes: number;
   text(): Promise<string>;
+  /** Deletes the picker's own copy, where it made one. */
+  release?(): void;
 }
 
 export interface Documents {
