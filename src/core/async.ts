@@ -10,6 +10,19 @@ export function createQueue(): Queue {
   };
 }
 
+/** A queue for one task that many callers ask for: those who are waiting share the next run. */
+export function createSharedQueue(): Queue {
+  const queue = createQueue();
+  let waiting: Promise<unknown> | null = null;
+  return <Result>(task: () => Promise<Result>) => {
+    waiting ??= queue(() => {
+      waiting = null;
+      return task();
+    });
+    return waiting as Promise<Result>;
+  };
+}
+
 export const TIMED_OUT = Symbol('timed out');
 
 /** Stops waiting after the limit. The work itself goes on. */

@@ -1,4 +1,4 @@
-import { createQueue, type Queue } from '@/core/async';
+import { createQueue, createSharedQueue, type Queue } from '@/core/async';
 import { openDatabase, type Database } from '@/db/database';
 import type { Services } from '@/services/services';
 import { createAppStore, type Store } from './store';
@@ -8,7 +8,7 @@ export interface App {
   services: Services;
   store: Store;
   db: Database;
-  queues: Record<'storage' | 'refresh' | 'morning' | 'registration' | 'glance' | 'sync', Queue>;
+  queues: Record<'storage' | 'catchUp' | 'registration' | 'glance' | 'sync', Queue>;
 }
 
 export function createApp(services: Services): App {
@@ -19,10 +19,9 @@ export function createApp(services: Services): App {
     db: openDatabase(services.storage, () => store.update({ foundUnreadable: true })),
     queues: {
       storage: createQueue(),
-      refresh: createQueue(),
-      morning: createQueue(),
+      catchUp: createSharedQueue(),
       registration: createQueue(),
-      glance: createQueue(),
+      glance: createSharedQueue(),
       sync: createQueue(),
     },
   };

@@ -9,7 +9,7 @@ import { mendSlips } from '@/core/coach/slips';
 import { topicOf, type Topic } from '@/core/coach/topic';
 import { triage } from '@/core/coach/triage';
 import { tagLabels } from '@/core/journal/journal';
-import { hasAnyLow, type NightAnalysis } from '@/core/night/night';
+import { hasAnyLow, isAnalyzable, type NightAnalysis } from '@/core/night/night';
 import { periodEnd } from '@/core/trends/period';
 import { DEFAULT_WEEKS, trendsOf } from '@/core/trends/trends';
 import { coachText, MODEL_PASSES } from '@/i18n/catalogue/coach';
@@ -104,7 +104,9 @@ export async function coachReply(
 
   const words = mendSlips(normalize(question));
   const { nights, today, tags, format } = app.store.getState();
-  const hasLastNight = nights.some((night) => night.nightDate === today && night.readingCount > 0);
+  const hasLastNight = nights.some(
+    (night) => night.nightDate === today && (isAnalyzable(night) || hasAnyLow(night)),
+  );
   const scope = scopeOf(words, open.nightDate, hasLastNight ? today : open.nightDate);
   const topic = topicOf(words, tags);
   const context = await contextFor(app, open, scope, topic);

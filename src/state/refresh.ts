@@ -11,7 +11,7 @@ import { ONLY, put } from '@/db/recordKind';
 import type { HealthRead } from '@/services/health/healthSource';
 import { withStorage, type App } from './app';
 import { loadDates, openApp, withRecords } from './loading';
-import type { ReadOutcome } from './store';
+import type { ReadOutcome, ReadStatus } from './store';
 
 export const READ_TIME_LIMIT = 10 * SECOND;
 const FIRST_RUN_NIGHTS = 28;
@@ -31,6 +31,11 @@ export function startOfRead(date: NightDate): number {
 
 export function itemsOf<Item>(read: HealthRead<Item> | typeof TIMED_OUT): Item[] {
   return read !== TIMED_OUT && read.status === 'ok' ? read.items : [];
+}
+
+/** Asking again at once would give the same answer. */
+export function isSettled(status: ReadStatus): boolean {
+  return status !== 'locked' && status !== 'failed' && status !== 'timeout';
 }
 
 async function keepDelivery(app: App, delivery: Delivery, marks: ReadMarks): Promise<void> {
@@ -72,23 +77,21 @@ async function readAndKeep(app: App): Promise<ReadOutcome> {
   return { glucose: glucose.status, sleep: sleepRead.status };
 }
 
-/** Reads what is new, one run at a time. Null when there is no consent, or no storage, to read with. */
-export function refresh(app: App): Promise<ReadOutcome | null> {
+/** Reads what is new. Null when there is no consent, or no storage, to read with. */
+export async function refresh(app: App): Promise<ReadOutcome | null> {
   const { store } = app;
-  return app.queues.refresh(async () => {
-    if (!(await openApp(app)) || !store.getState().welcomed) return null;
-    store.update({ refreshing: true });
-    const reading = readAndKeep(app).catch(() => FAILED);
-    const result = await within(READ_TIME_LIMIT, reading);
-    const lastRead: ReadOutcome =
-      result === TIMED_OUT ? { glucose: 'timeout', sleep: 'timeout' } : result;
-    store.update({ refreshing: false, lastRead });
-    if (result === TIMED_OUT) {
-      // A late answer is still kept, or a long backlog could time out for ever.
-      void reading.then((late) => {
-        if (store.getState().lastRead === lastRead) store.update({ lastRead: late });
-      });
-    }
-    return lastRead;
-  });
+  if (!(await openApp(app)) || !store.getState().welcomed) return null;
+  store.update({ refreshing: true });
+  const reading = readAndKeep(app).catch(() => FAILED);
+  const result = await within(READ_TIME_LIMIT, reading);
+  const lastRead: ReadOutcome =
+    result === TIMED_OUT ? { glucose: 'timeout', sleep: 'timeout' } : result;
+  store.update({ refreshing: false, lastRead });
+  if (result === TIMED_OUT) {
+    // A late answer is still kept, or a long backlog could time out for ever.
+    void reading.then((late) => {
+      if (store.getState().lastRead === lastRead) store.update({ lastRead: late });
+    });
+  }
+  return lastRead;
 }

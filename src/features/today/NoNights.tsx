@@ -7,7 +7,7 @@ import { InfoRow } from '@/design/components/Rows';
 import { commonText } from '@/i18n/catalogue/common';
 import { healthText } from '@/i18n/catalogue/health';
 import { todayText } from '@/i18n/catalogue/today';
-import { refresh } from '@/state/refresh';
+import { catchUp } from '@/state/lifecycle';
 import { useApp, useAppState } from '../shell/appContext';
 import { DeniedCard, PermissionSteps } from '../welcome/DeniedCard';
 
@@ -17,7 +17,7 @@ function Situation(): ReactElement {
   const status = useAppState((state) => (state.refreshing ? undefined : state.lastRead?.glucose));
   const hasReadings = useAppState((state) => state.storedDates.length > 0);
   const retry = (label: string): ReactElement => (
-    <Button icon="retry" label={label} onPress={() => refresh(app)} />
+    <Button icon="retry" label={label} onPress={() => catchUp(app)} />
   );
 
   if (!status) return <MessageCard title={healthText.reading(store)} />;

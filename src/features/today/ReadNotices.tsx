@@ -5,7 +5,8 @@ import { SkyContent } from '@/design/components/SkyPage';
 import { commonText } from '@/i18n/catalogue/common';
 import { healthText } from '@/i18n/catalogue/health';
 import { todayText } from '@/i18n/catalogue/today';
-import { refresh } from '@/state/refresh';
+import { catchUp } from '@/state/lifecycle';
+import { isSettled } from '@/state/refresh';
 import { useApp, useAppState } from '../shell/appContext';
 import { DeniedCard } from '../welcome/DeniedCard';
 
@@ -28,7 +29,7 @@ export function ReadNotices(): ReactElement | null {
       tone="main"
       label={commonText.retry}
       disabled={refreshing}
-      onPress={() => refresh(app)}
+      onPress={() => catchUp(app)}
     />
   );
   const settings = (
@@ -39,7 +40,6 @@ export function ReadNotices(): ReactElement | null {
       onPress={() => health.openSettings()}
     />
   );
-  const isSettled = (status: string): boolean => ['ok', 'denied', 'unavailable'].includes(status);
 
   let notice: ReactElement | null = null;
   if (glucose === 'denied' && !fromFile) {

@@ -7,7 +7,7 @@ import { TitleBar } from '@/design/components/TitleBar';
 import { useLayout } from '@/design/layout';
 import { useLook } from '@/design/theme';
 import { commonText } from '@/i18n/catalogue/common';
-import { refresh } from '@/state/refresh';
+import { catchUp } from '@/state/lifecycle';
 import { useDawnHaptic } from '../night/useDawnHaptic';
 import { useApp, useAppState } from '../shell/appContext';
 import { ReferencesButton } from '../shell/HeaderButtons';
@@ -43,7 +43,7 @@ export function TodayTab(): ReactElement {
 
   async function pull(): Promise<void> {
     setPulled(true);
-    await refresh(app);
+    await catchUp(app);
     setPulled(false);
   }
 

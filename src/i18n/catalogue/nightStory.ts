@@ -176,7 +176,8 @@ export function cautions(night: NightAnalysis, format: Format): string[] {
     laterLow && `Low after waking: ${readingAt(night, laterLow, format)}.`,
     laterMeterLow && `Low finger-stick after waking: ${meterAt(night, laterMeterLow, format)}.`,
     mayHideLow(night) && steloCaution(format),
-    night.low?.brief && 'The dip was shorter than 15 minutes. Lying on the sensor can cause one.',
+    night.low?.brief &&
+      `${night.low.minutes < 15 ? 'The' : 'Each'} dip was shorter than 15 minutes. Lying on the sensor can cause one.`,
     ...clippedFigures(night).map(
       ({ mgdl, edge }) =>
         `${readingFigure(night, mgdl, format)} ${format.unit} is ${nightText.edge[edge]}: glucose may have been ${mgdl < LOW_MGDL ? 'lower' : 'higher'}.`,

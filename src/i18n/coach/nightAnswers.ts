@@ -47,6 +47,6 @@ export function sleepOfNight({ night, format }: CoachContext): Answer {
   return aboutNight(
     night,
     format,
-    `${story.windowLine(night, format)}: ${story.windowSource(night)}.`,
+    `Sleep was ${story.windowLine(night, format)}, ${story.windowSource(night)}.`,
   );
 }

@@ -3,6 +3,7 @@ import { clockTimeOfWall } from '@/core/calendar/clockTime';
 import { wallMidnight } from '@/core/calendar/dates';
 import { MINUTE } from '@/core/calendar/durations';
 import { wallAt } from '@/core/calendar/zone';
+import { riseStartTime } from '@/core/night/observations';
 import type { Period } from '@/core/trends/period';
 import { nightSentence, rangeOf } from '../catalogue/nightStory';
 import { periodFigures } from '../catalogue/periodFigures';
@@ -69,10 +70,10 @@ export function riseStart({ trends: { period }, format }: CoachContext): Answer 
     return thin(`You had ${basis}: too few to tell when it usually starts.`, nights);
   const onTheClock = median(
     nights,
-    (night) => wallAt(night.zone, night.nadirTime) - wallMidnight(night.nightDate),
+    (night) => wallAt(night.zone, riseStartTime(night)) - wallMidnight(night.nightDate),
   )!;
-  const beforeWaking = median(nights, (night) => night.windowEnd - night.nadirTime)!;
-  const text = `Over ${basis}, the lowest point before the rise typically came at about ${format.clock(clockTimeOfWall(onTheClock))}, some ${duration(beforeWaking / MINUTE)} before you woke.`;
+  const beforeWaking = median(nights, (night) => night.windowEnd - riseStartTime(night))!;
+  const text = `Over ${basis}, glucose typically left its lowest level at about ${format.clock(clockTimeOfWall(onTheClock))}, some ${duration(beforeWaking / MINUTE)} before you woke.`;
   return { text, nights };
 }
 
