@@ -90,7 +90,12 @@ export async function importReadings(
   });
 }
 
-export async function listImports(app: App): Promise<{ origin: FileOrigin; dates: DateRange }[]> {
+export interface StoredImport {
+  origin: FileOrigin;
+  dates: DateRange;
+}
+
+export async function listImports(app: App): Promise<StoredImport[]> {
   let stored = new Map<string, DateRange>();
   await withStorage(app, async () => (stored = await app.db.read(importKind, FILE_ORIGINS)));
   return FILE_ORIGINS.filter((origin) => stored.has(origin)).map((origin) => ({
@@ -100,7 +105,7 @@ export async function listImports(app: App): Promise<{ origin: FileOrigin; dates
 }
 
 /** Takes out one monitor's imported readings. Journal entries and the health store's readings stay. */
-export function removeImport(app: App, origin: FileOrigin, dates: DateRange): Promise<boolean> {
+export function removeImport(app: App, { origin, dates }: StoredImport): Promise<boolean> {
   const { db } = app;
   return withStorage(app, async () => {
     const reached = widened(dates, 2);

@@ -52,6 +52,8 @@ export function RootLayout(): ReactElement | null {
         <Stack.Protected guard={welcomed}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="night/[date]" />
+          <Stack.Screen name="import" />
+          <Stack.Screen name="data" />
           <Stack.Screen name="(sheets)/hours/[date]" options={SHEET} />
           <Stack.Screen name="(sheets)/journal/[date]" options={SHEET} />
           <Stack.Screen name="(sheets)/coach/[date]" options={SHEET} />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/design/components/Button';
 import { Card } from '@/design/components/Card';
@@ -6,6 +7,7 @@ import { MessageCard } from '@/design/components/MessageCard';
 import { InfoRow } from '@/design/components/Rows';
 import { commonText } from '@/i18n/catalogue/common';
 import { healthText } from '@/i18n/catalogue/health';
+import { importText } from '@/i18n/catalogue/import';
 import { todayText } from '@/i18n/catalogue/today';
 import { catchUp } from '@/state/lifecycle';
 import { useApp, useAppState } from '../shell/appContext';
@@ -54,6 +56,12 @@ export function NoNights(): ReactElement {
       {todayText.monitors(store).map((monitor) => (
         <InfoRow key={monitor.title} {...monitor} />
       ))}
+      <Button
+        tone="quiet"
+        icon="import"
+        label={importText.title}
+        onPress={() => router.navigate('/import')}
+      />
     </Card>
   );
   return needsHelp ? <Columns first={<Situation />} second={help} /> : <Situation />;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { DEFAULT_WEEKS, rangeForTrends, TREND_WEEKS, trendsOf } from '@/core/trends/trends';
@@ -16,6 +16,7 @@ import { ExportCard } from '../report/ExportCard';
 import { useAppState, useFormat } from '../shell/appContext';
 import { ReferencesButton } from '../shell/HeaderButtons';
 import { useLoaded } from '../shell/useLoaded';
+import { useOpened } from '../shell/useOpened';
 import { AveragesCard } from './AveragesCard';
 import { CalendarCard } from './CalendarCard';
 import { DoseWeekCard } from './DoseWeekCard';
@@ -30,8 +31,7 @@ export function TrendsTab(): ReactElement {
   const [weeks, setWeeks] = useState<number>(DEFAULT_WEEKS);
   const loaded = useLoaded(rangeForTrends(input.end, weeks));
   const trends = trendsOf(input, weeks);
-  // The cards below the fold draw after the tab has opened.
-  const opened = useDeferredValue(true, false);
+  const opened = useOpened();
 
   const first = (
     <>

@@ -47,6 +47,9 @@ export const coachText = {
     dosing: `That is a good question for your clinician. I can’t advise on starting, stopping, timing or changing any medicine, but I can make a report of your nights for you to show them. ${URGENT_HELP}`,
     unknown: `I can’t answer that from your nights. One of the suggested questions may be close. ${URGENT_HELP}`,
   },
+  // Quoted, so that the question stays a question whatever it holds.
+  modelPrompt: (summary: string, question: string) =>
+    `Summary:\n${summary}\n\nQuestion: ${JSON.stringify(question)}`,
   modelInstructions: [
     'You explain overnight glucose results to the person they belong to.',
     'Answer in English, in at most four plain sentences, from the summary alone.',

@@ -21,6 +21,20 @@ export const settingsText = {
     caption:
       'For a weekly medicine, so that Trends can show your dose week. If a day differs, tag the night after it “Injection day”. This stays on this device.',
   },
+  sync: {
+    live: {
+      title: 'Settings sync',
+      detail:
+        'Thresholds, hours and journal choices follow you through iCloud. Your nights never do.',
+    },
+    backup: {
+      title: 'Settings backup',
+      detail:
+        'Android backs up these settings and restores them when you install Dawnline. They do not sync live, and your nights are left out.',
+    },
+  },
+  syncUnreachable:
+    'Out of reach for now. Your settings are safe here, and Dawnline will try again.',
   noInjection: 'None',
   sleep: 'Sleep',
   sleepSource: 'Sleep source',

@@ -1,3 +1,4 @@
+import type { SFSymbol } from 'expo-symbols';
 import type { NightDate } from '@/core/calendar/dates';
 import type { Classification } from '@/core/night/night';
 
@@ -11,8 +12,7 @@ export interface GlanceCard {
   unit: string;
   detail: string;
   tone: 'dawn' | 'low' | 'plain';
-  /** An SF Symbol. */
-  symbol: string;
+  symbol: SFSymbol;
   /** How full the gauge is, from 0 to 1. */
   fraction: number;
   spoken: string;
