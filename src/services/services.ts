@@ -24,3 +24,8 @@ export interface Services {
   settingsSync: SettingsSync;
   storage: KeyValueStore;
 }
+
+/** Makes the adapters that differ between iOS and Android. */
+export type PlatformServices = (
+  storage: KeyValueStore,
+) => Pick<Services, 'health' | 'background' | 'glance'>;
