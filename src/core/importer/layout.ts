@@ -30,7 +30,10 @@ const MGDL = /mg\s*\/\s*dl|мг\/дл|毫克\/分升/i;
 const MMOL = /mmol\s*\/\s*l|ммоль\/л|毫摩[尔爾]\/升/i;
 const RATE = /\/\s*(?:dl|l|дл|л)\s*\//i;
 const RECORD_TYPE = /^\d(?:[.,]0+)?$/;
-export const CLARITY_READING = 'EGV';
+
+export function marksClarityReading(cell: string): boolean {
+  return cell === 'EGV' || /^\W*egv\W*$/i.test(cell.normalize('NFKC'));
+}
 
 function unitOf(heading: string): GlucoseUnit | null {
   const plain = heading.normalize('NFKC');
@@ -41,7 +44,7 @@ function unitOf(heading: string): GlucoseUnit | null {
 
 function clarityColumns(rows: string[][], glucose: number[]): Columns | null {
   const kindColumn = rows
-    .map((row) => row.findIndex((cell) => cell.toUpperCase() === CLARITY_READING))
+    .map((row) => row.findIndex(marksClarityReading))
     .find((column) => column >= 0);
   return kindColumn === undefined
     ? null

@@ -1,7 +1,7 @@
 import { parse, type ParseResult, type Parser } from 'papaparse';
 import { breathe } from '../async';
 import { toMgdl } from '../units';
-import { CLARITY_READING, type Layout } from './layout';
+import { marksClarityReading, type Layout } from './layout';
 import { noteSkip, Refused, type Skipped } from './problems';
 import { stampReader, type Stamp } from './stamps';
 
@@ -33,9 +33,7 @@ function kindOf(
   if (origin === 'lingo') return 'trace';
   const kind = cells[kindColumn] ?? '';
   if (origin === 'libreview') return LIBRE_KINDS[parseInt(kind, 10)] ?? 'otherRow';
-  return kind === CLARITY_READING || kind.trim().toUpperCase() === CLARITY_READING
-    ? 'trace'
-    : 'otherRow';
+  return marksClarityReading(kind) ? 'trace' : 'otherRow';
 }
 
 function rowReader(
@@ -57,7 +55,7 @@ function rowReader(
       ? layout.glucoseColumns.find((each) => cells[each]?.trim())
       : layout.valueColumn;
     const word = cells[column ?? -1]?.trim() ?? '';
-    const figure = FIGURE.exec(word);
+    const figure = FIGURE.exec(word) ?? FIGURE.exec(word.normalize('NFKC'));
     const mgdl = figure
       ? toMgdl(Number(figure[2] ? `${figure[1]}.${figure[2]}` : figure[1]), layout.unit)
       : NaN;

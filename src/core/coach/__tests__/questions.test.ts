@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { allTags } from '@/core/journal/journal';
 import { coachText } from '@/i18n/catalogue/coach';
 import { builtInTagNames } from '@/i18n/catalogue/journal';
