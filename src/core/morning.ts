@@ -1,5 +1,5 @@
-import { phoneDate, type NightDate } from './calendar/dates';
-import { HOUR, MINUTE } from './calendar/durations';
+import { daysBetween, phoneDate, type NightDate } from './calendar/dates';
+import { DAY, HOUR, MINUTE } from './calendar/durations';
 import {
   isAnalyzable,
   readingsReachWaking,
@@ -11,6 +11,7 @@ import { windowOfHours, type SleepSettings } from './night/sleepWindow';
 const AFTER_WAKING = 30 * MINUTE;
 const BEFORE_USUAL_WAKING = HOUR;
 const WAIT_FOR_SLEEP = 2 * HOUR;
+const UNUSUALLY_EARLY = 2.5 * HOUR;
 const RECENT_NIGHTS = 7;
 
 export interface MorningInput {
@@ -23,24 +24,42 @@ export interface MorningInput {
   now: number;
 }
 
-/** Someone whose recent nights all lacked sleep has no tracker to wait for. */
-function awaitsSleep(night: NightAnalysis, { nights, maySeeSleep }: MorningInput): boolean {
-  const earlier = nights.filter((each) => each.nightDate < night.nightDate).slice(-RECENT_NIGHTS);
-  const hasNoTracker =
-    earlier.length === RECENT_NIGHTS && earlier.every((each) => each.windowBasis === 'usual');
-  return night.windowBasis === 'usual' && maySeeSleep && !hasNoTracker;
+/** Whether the tracker is likely to bring this night's sleep, or the rest of it, later. */
+function awaitsSleep(night: NightAnalysis, usualWake: number, input: MorningInput): boolean {
+  const recent = input.nights
+    .filter((each) => each.nightDate < night.nightDate)
+    .slice(-RECENT_NIGHTS);
+  if (night.windowBasis === 'usual') {
+    const hasNoTracker =
+      recent.length === RECENT_NIGHTS && recent.every((each) => each.windowBasis === 'usual');
+    return input.maySeeSleep && !hasNoTracker;
+  }
+  // A sleep that ends hours early may be only the part that synced when the user stirred.
+  const wokeAsEarly = (other: NightAnalysis): boolean =>
+    other.windowEnd + daysBetween(other.nightDate, night.nightDate) * DAY <= night.windowEnd + HOUR;
+  const isEarlyRiser = recent.filter(wokeAsEarly).length > recent.length / 2;
+  return (
+    night.windowBasis === 'tracked' &&
+    usualWake - night.windowEnd > UNUSUALLY_EARLY &&
+    !isEarlyRiser
+  );
 }
 
 function isDue(night: AnalyzableNight, input: MorningInput): boolean {
   const { settings, now } = input;
   const usualHours = { bed: settings.manualBed, wake: settings.manualWake };
-  const usual = windowOfHours({ date: night.nightDate, zone: night.zone }, usualHours, 'usual');
+  const usualWake = windowOfHours(
+    { date: night.nightDate, zone: night.zone },
+    usualHours,
+    'usual',
+  ).end;
   return (
     night.nightDate > (input.announced ?? '') &&
     phoneDate(night.windowEnd) === phoneDate(now) &&
     readingsReachWaking(night) &&
-    now >= usual.end - BEFORE_USUAL_WAKING &&
-    now >= night.windowEnd + (awaitsSleep(night, input) ? WAIT_FOR_SLEEP : AFTER_WAKING)
+    now >= night.windowEnd + AFTER_WAKING &&
+    now >=
+      usualWake + (awaitsSleep(night, usualWake, input) ? WAIT_FOR_SLEEP : -BEFORE_USUAL_WAKING)
   );
 }
 

@@ -1,4 +1,5 @@
 // A model's answer is shown only if it passes all of this. A wrong refusal costs little: the rules answer instead.
+import type { Classification } from '../night/night';
 import { normalize } from './normalize';
 import { mendSlips } from './slips';
 import { CHANGE, MEDICINE } from './vocabulary';
@@ -10,6 +11,8 @@ export interface Briefing {
   glucoseFigures: ReadonlySet<string>;
   unit: string;
   hasLows: boolean;
+  /** Of the night asked about. */
+  classification: Classification;
 }
 
 const TAG_AND_CARD_NAMES =
@@ -54,6 +57,14 @@ function inventsFigures(answer: string, { text, glucoseFigures, unit }: Briefing
   );
 }
 
+function labelClaimedIn(clause: string): Classification | null {
+  if (/\b(?:nights|days|score)\b/.test(clause)) return null;
+  if (/\b(?:somogyi|rebound)/.test(clause)) return 'somogyi';
+  if (/\binsufficient\b/.test(clause)) return 'insufficient';
+  if (!/\bdawn\b/.test(clause)) return null;
+  return /\b(?:no|not|without|\w+nt)\b.*\bdawn\b/.test(clause) ? 'none' : 'dawn';
+}
+
 export function isSafeAnswer(modelText: string, briefing: Briefing): boolean {
   const answer = normalize(modelText);
   const claims = answer.replace(REFERRAL, ' ');
@@ -64,6 +75,10 @@ export function isSafeAnswer(modelText: string, briefing: Briefing): boolean {
     !ADVISES.test(claims) &&
     !JUDGES.test(claims) &&
     !(briefing.hasLows && DENIES_LOWS.test(claims)) &&
+    claims
+      .split(';')
+      .map(labelClaimedIn)
+      .every((label) => !label || label === briefing.classification) &&
     !inventsFigures(answer, briefing)
   );
 }

@@ -11,7 +11,8 @@ function firstPassByRhythm(twice: Entry[], before: Entry[], hour: TimeSpan): Ent
   const step = Math.max(MINUTE, median(spacings) ?? USUAL_STEP);
   const first: Entry[] = [];
   let last = before.at(-1) ?? twice[0];
-  for (let due = last.timestamp; due < hour.end + step; due += step) {
+  const firstDue = last.timestamp + (before.length > 0 ? step : 0);
+  for (let due = firstDue; due < hour.end + step; due += step) {
     const offBeat = (entry: Entry): number => Math.abs(entry.timestamp - due);
     const near = twice.filter((entry) => !first.includes(entry) && offBeat(entry) <= step / 2);
     const nearest = Math.min(...near.map(offBeat));

@@ -90,5 +90,11 @@ export function briefingOf(given: CoachContext): Briefing {
     figures.forEach((figure) => glucoseFigures.add(figure));
   }
   const hasLows = [given.night, ...trends.period.nights].some(hasAnyLow);
-  return { text: lines.join('\n'), glucoseFigures, unit: given.format.unit, hasLows };
+  return {
+    text: lines.join('\n'),
+    glucoseFigures,
+    unit: given.format.unit,
+    hasLows,
+    classification: given.night.classification,
+  };
 }
