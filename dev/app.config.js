@@ -5,7 +5,7 @@ module.exports = {
   plugins: [],
   icon: '../assets/icon.png',
   platforms: ['web', 'ios', 'android'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single' },
   extra: { router: { sitemap: false } },
   // The routes, and so their types, belong to the root project.
   experiments: { ...expo.experiments, typedRoutes: false },

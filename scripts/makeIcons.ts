@@ -21,7 +21,8 @@ const PICTURES: Picture[] = [
   { file: 'monochrome-icon.png', width: 1024, share: 0.5, white: true },
   { file: 'notification-icon.png', width: 96, share: 0.94, white: true },
   { file: 'splash.png', width: 768, share: 0.8 },
-  { file: 'favicon.png', width: 64, share: 0.84, onSky: true },
+  // Browsers read a PNG by this name too.
+  { file: '../dev/public/favicon.ico', width: 64, share: 0.84, onSky: true },
   { file: 'mark.png', width: 384, height: 240, share: 1 },
 ];
 

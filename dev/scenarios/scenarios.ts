@@ -68,6 +68,7 @@ const withModel =
 
 export const SCENARIOS: Record<string, (today: NightDate) => Scenario> = {
   default: usual,
+  'first-days': (today) => lifelike(today, 5),
   empty,
   denied,
   'partly-denied': (today) =>

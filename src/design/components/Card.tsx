@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { IconName } from '../icons';
 import { flow } from '../layout';
@@ -8,6 +14,9 @@ import { corner, space } from '../tokens';
 import { IconTile } from './Icon';
 import { riseIn } from './riseIn';
 import { Text } from './Text';
+
+/** From this text size on, a title needs the card's whole width. */
+const LARGE_TEXT = 1.5;
 
 interface Props {
   title?: string;
@@ -21,13 +30,14 @@ interface Props {
 
 export function Card({ title, icon, caption, order = 0, style, children }: Props): ReactElement {
   const { palette, lift } = useLook();
+  const { fontScale } = useWindowDimensions();
   const still = useReducedMotion();
   const entrance = !still && riseIn(order);
   return (
     <Animated.View style={[styles.card, lift, { backgroundColor: palette.card }, entrance, style]}>
       {title && (
         <View style={styles.heading}>
-          {icon && <IconTile name={icon} />}
+          {icon && fontScale < LARGE_TEXT && <IconTile name={icon} />}
           <Text role="heading" aria-level={2} size="title" style={flow.fill}>
             {title}
           </Text>

@@ -25,7 +25,7 @@ export function AboutPage(): ReactElement {
       ]}
     >
       <BrandMark height={72} />
-      <Text size="large" ink="onSky">
+      <Text size="figure" ink="onSky">
         {commonText.appName}
       </Text>
       <Text ink="onSky">{aboutText.version(device.appVersion)}</Text>
