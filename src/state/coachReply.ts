@@ -123,3 +123,8 @@ export async function coachReply(
   const answer = (byModel === TIMED_OUT ? null : byModel) ?? byRules;
   return answer ? reply('answer', answer) : fixedReply('unknown');
 }
+
+/** Loads the nights and runs the rules once, so that the first real answer waits for neither. */
+export async function prepareCoach(app: App, open: NightAnalysis): Promise<void> {
+  await coachReply(app, open, RULES_ONLY[0]).catch(() => undefined);
+}

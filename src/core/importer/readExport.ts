@@ -76,6 +76,7 @@ async function read(text: string, options: ReadOptions): Promise<ExportReading> 
   const skipped: Skipped = {};
   const entries = await readEntries(text, layout, monitorNames[origin], skipped, onProgress);
 
+  await breathe();
   const orders = options.order ? [options.order] : likeliestOrders(entries, now);
   const question = orders.length > 1 && askAboutDates(entries, orders);
   if (question) return question;
@@ -83,6 +84,7 @@ async function read(text: string, options: ReadOptions): Promise<ExportReading> 
   const placed = placeInTime(entries, orders[0], now, skipped);
   await breathe();
   settleWords(placed, origin);
+  await breathe();
   const readings = plausibleOnly(placed, unit, skipped);
   // Turning a newest-first file round is far cheaper than sorting it.
   if (readings.length > 1 && readings[0].timestamp > readings[1].timestamp) readings.reverse();

@@ -3,8 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 import type { CoachMessage } from '@/core/coach/message';
 import type { NightAnalysis } from '@/core/night/night';
 import { addToChat, deleteChat, newMessage, readChat } from '@/state/chat';
-import { coachReply } from '@/state/coachReply';
+import { coachReply, prepareCoach } from '@/state/coachReply';
 import { useApp } from '../shell/appContext';
+
+/** Once the sheet has risen. */
+const PREPARE_AFTER_MS = 400;
 
 export interface Chat {
   /** Null until the stored chat has been read. */
@@ -23,6 +26,11 @@ export function useChat(night: NightAnalysis): Chat {
   const [pending, setPending] = useState<CoachMessage[]>([]);
   const [fault, setFault] = useState<Chat['fault']>(null);
   useEffect(() => void readChat(app, nightDate).then(setStored), [app, nightDate]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => void prepareCoach(app, night), PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [app, night]);
 
   // Questions may overlap: an urgent one must not wait for a model that is still thinking.
   async function ask(text: string): Promise<boolean> {

@@ -5,18 +5,18 @@ import { useRouteDate } from '../shell/navigation';
 import { SubPage } from '../shell/SubPage';
 import { useNight } from '../shell/useLoaded';
 import { AbsentNight } from './AbsentNight';
+import { DawnHaptic } from './DawnHaptic';
 import { NightDetails } from './NightDetails';
-import { useDawnHaptic } from './useDawnHaptic';
 
 export function NightScreen(): ReactElement {
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const date = useRouteDate();
   const night = useNight(date);
-  useDawnHaptic(typeof night === 'string' ? null : night);
   return (
     <SubPage {...nightHeading(date, today, format)}>
       {typeof night === 'string' ? <AbsentNight why={night} /> : <NightDetails night={night} />}
+      {typeof night !== 'string' && <DawnHaptic night={night} />}
     </SubPage>
   );
 }

@@ -4,15 +4,20 @@ import { Card } from '@/design/components/Card';
 import { Choice } from '@/design/components/Chip';
 import { settingsText } from '@/i18n/catalogue/settings';
 import { changeSettings } from '@/state/settings';
-import { useApp, useFormat } from '../shell/appContext';
+import { useApp, useAppState, useFormat } from '../shell/appContext';
 import { ThresholdField } from './ThresholdField';
 
 export function GlucoseCards(): ReactElement {
   const app = useApp();
-  const { unit } = useFormat();
+  const unit = useAppState((state) => state.settings.unit);
+  const format = useFormat();
   return (
     <>
-      <Card icon="dawn" title={settingsText.patterns} caption={settingsText.patternsNote(unit)}>
+      <Card
+        icon="dawn"
+        title={settingsText.patterns}
+        caption={settingsText.patternsNote(format.unit)}
+      >
         <ThresholdField setting="riseThreshold" />
         <ThresholdField setting="hypoThreshold" />
       </Card>

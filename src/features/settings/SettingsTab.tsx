@@ -19,7 +19,7 @@ export function SettingsTab(): ReactElement {
         first={
           <>
             <GlucoseCards />
-            <SleepCard />
+            {opened && <SleepCard />}
           </>
         }
         second={

@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/design/components/Icon';
 import { Text } from '@/design/components/Text';
@@ -15,8 +15,19 @@ const TABS = [
   { name: 'settings', icon: 'settings' },
 ] as const;
 
+const PRELOAD_MS = 700;
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { palette } = useLook();
+
+  useEffect(() => {
+    // One at a time, after launch, so that the first tap on a tab has nothing left to build.
+    const timers = TABS.slice(1).map(({ name }, turn) =>
+      setTimeout(() => navigation.preload(name), (turn + 1) * PRELOAD_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
+
   const surface = { backgroundColor: palette.card, borderColor: palette.line };
   return (
     <View

@@ -6,10 +6,11 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import type { NightAnalysis } from '@/core/night/night';
 import { SkyContent } from '@/design/components/SkyPage';
 import { useLayout } from '@/design/layout';
 import { NightDetails } from '../night/NightDetails';
+import { useOpened } from '../shell/useOpened';
+import type { Pager } from './usePager';
 
 const TURN = { type: 'timing', duration: 260 } as const;
 /** Of the window: a shorter page would cut off the taller one that slides in beside it. */
@@ -20,15 +21,10 @@ function leaveScrollingAlone(pan: CarouselPanGesture): void {
   pan.config.touchAction = 'pan-y';
 }
 
-interface Props {
-  nights: NightAnalysis[];
-  index: number;
-  onTurn(index: number): void;
-}
-
-export function NightPager({ nights, index, onTurn }: Props): ReactElement {
+export function NightPager({ nights, index, onTurn }: Pager): ReactElement {
   const { screenWidth } = useLayout();
   const window = useWindowDimensions();
+  const opened = useOpened();
   const still = useReducedMotion();
   const carousel = useRef<CarouselRef>(null);
   const [firstIndex] = useState(index);
@@ -57,9 +53,7 @@ export function NightPager({ nights, index, onTurn }: Props): ReactElement {
             setHeights((known) => ({ ...known, [at]: layout.height }))
           }
         >
-          <SkyContent>
-            <NightDetails night={item} />
-          </SkyContent>
+          <SkyContent>{(opened || at === index) && <NightDetails night={item} />}</SkyContent>
         </View>
       )}
     />

@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { NightDate } from '@/core/calendar/dates';
 import { RoundButton } from '@/design/components/Button';
 import { TitleBar } from '@/design/components/TitleBar';
 import { useLook } from '@/design/theme';
 import { nightHeading } from '@/i18n/catalogue/nightStory';
 import { todayText } from '@/i18n/catalogue/today';
 import { useAppState, useFormat } from '../shell/appContext';
+import type { Pager } from './usePager';
 
-interface Props {
-  dates: NightDate[];
-  index: number;
-  onTurn(index: number): void;
-}
-
-export function PagerHeader({ dates, index, onTurn }: Props): ReactElement {
+export function PagerHeader({ nights, index, onTurn }: Pager): ReactElement {
   const format = useFormat();
   const today = useAppState((state) => state.today);
   const { palette } = useLook();
@@ -23,14 +17,14 @@ export function PagerHeader({ dates, index, onTurn }: Props): ReactElement {
       tone="sky"
       icon={icon}
       label={todayText[icon]}
-      disabled={!dates[to]}
+      disabled={!nights[to]}
       onPress={() => onTurn(to)}
     />
   );
   return (
     <>
       <TitleBar
-        {...nightHeading(dates[index], today, format)}
+        {...nightHeading(nights[index].nightDate, today, format)}
         ink="onSky"
         trailing={
           <>
@@ -40,9 +34,9 @@ export function PagerHeader({ dates, index, onTurn }: Props): ReactElement {
         }
       />
       <View aria-hidden style={styles.dots}>
-        {dates.map((date, at) => (
+        {nights.map(({ nightDate }, at) => (
           <View
-            key={date}
+            key={nightDate}
             style={[styles.dot, at === index && styles.current, { backgroundColor: palette.onSky }]}
           />
         ))}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { isWithin, type NightDate } from '@/core/calendar/dates';
 import { monthOf, weekdaysFrom, weeksOf } from '@/core/calendar/month';
 import { RoundButton } from '@/design/components/Button';
@@ -8,7 +7,7 @@ import { Card } from '@/design/components/Card';
 import { Text } from '@/design/components/Text';
 import { flow } from '@/design/layout';
 import { trendsText } from '@/i18n/catalogue/trends';
-import { useAppState, useFormat } from '../shell/appContext';
+import { useAppState, useFormat, useUnhurried } from '../shell/appContext';
 import { useLoaded } from '../shell/useLoaded';
 import { CalendarDay, LowRingSample } from './CalendarDay';
 import { ClassLegend } from './ClassLegend';
@@ -18,8 +17,8 @@ export function CalendarCard({ latest }: { latest: NightDate }): ReactElement {
   const [turnedTo, setTurnedTo] = useState<NightDate>();
   const month = monthOf(turnedTo ?? latest);
   const loaded = useLoaded(month);
-  const nights = useAppState(
-    useShallow((state) => state.nights.filter((night) => isWithin(night.nightDate, month))),
+  const nights = useUnhurried((state) =>
+    state.nights.filter((night) => isWithin(night.nightDate, month)),
   );
   // The buttons pass over months with nothing stored.
   const earlier = useAppState((state) => state.storedDates.findLast((date) => date < month.from));

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { DEFAULT_WEEKS, rangeForTrends, TREND_WEEKS, trendsOf } from '@/core/trends/trends';
 import { Choice } from '@/design/components/Chip';
 import { Columns } from '@/design/components/Columns';
@@ -13,7 +12,7 @@ import { commonText } from '@/i18n/catalogue/common';
 import { trendsText } from '@/i18n/catalogue/trends';
 import { trendsInput } from '@/state/trendsInput';
 import { ExportCard } from '../report/ExportCard';
-import { useAppState, useFormat } from '../shell/appContext';
+import { useAppState, useFormat, useUnhurried } from '../shell/appContext';
 import { ReferencesButton } from '../shell/HeaderButtons';
 import { useLoaded } from '../shell/useLoaded';
 import { useOpened } from '../shell/useOpened';
@@ -27,11 +26,13 @@ import { OverlayCard, ScoreCard } from './WeekCards';
 export function TrendsTab(): ReactElement {
   const format = useFormat();
   const today = useAppState((state) => state.today);
-  const input = useAppState(useShallow(trendsInput));
+  const input = useUnhurried(trendsInput);
   const [weeks, setWeeks] = useState<number>(DEFAULT_WEEKS);
-  const loaded = useLoaded(rangeForTrends(input.end, weeks));
-  const trends = trendsOf(input, weeks);
   const opened = useOpened();
+  // Deferred with the nights, so that no frame shows figures from a part of the period.
+  const shownWeeks = useDeferredValue(weeks);
+  const loaded = useDeferredValue(useLoaded(rangeForTrends(input.end, weeks)));
+  const trends = trendsOf(input, shownWeeks);
 
   const first = (
     <>

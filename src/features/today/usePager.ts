@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import type { NightDate } from '@/core/calendar/dates';
+import type { NightAnalysis } from '@/core/night/night';
+import { useApp } from '../shell/appContext';
+
+export interface Pager {
+  nights: NightAnalysis[];
+  index: number;
+  onTurn(index: number): void;
+}
+
+/** Starts on the newest night, and goes back there when a newer one comes. */
+export function usePager(nights: NightAnalysis[]): Pager {
+  const { haptics } = useApp().services;
+  const [turned, setTurned] = useState<{ to: NightDate; newest?: NightDate }>();
+  const newest = nights.at(-1)?.nightDate;
+  const turnedTo = nights.findIndex(
+    (night) => turned?.newest === newest && night.nightDate === turned?.to,
+  );
+  const index = turnedTo < 0 ? nights.length - 1 : turnedTo;
+
+  function onTurn(to: number): void {
+    if (to === index) return;
+    haptics.play('pageTurn');
+    setTurned({ to: nights[to].nightDate, newest });
+  }
+
+  return { nights, index, onTurn };
+}
