@@ -126,5 +126,5 @@ export async function coachReply(
 
 /** Loads the nights and runs the rules once, so that the first real answer waits for neither. */
 export async function prepareCoach(app: App, open: NightAnalysis): Promise<void> {
-  await coachReply(app, open, RULES_ONLY[0]).catch(() => undefined);
+  await coachReply(app, open, 'any lows?').catch(() => undefined);
 }

@@ -1,4 +1,4 @@
-import { HARD_TO_SPELL, KNOWN_WORDS, LOOKALIKES } from './vocabulary';
+import { HARD_TO_SPELL, KNOWN_WORDS, LOOKALIKES, SHORTHAND } from './vocabulary';
 
 const SHORTEST_MENDED = 4;
 const LONG_WORD = 8;
@@ -32,6 +32,7 @@ function isSlipOf(typed: string, word: string): boolean {
 /** Mends typing slips, in normalised text, in the words that the coach listens for. */
 export function mendSlips(words: string): string {
   return words.replace(/[a-z]+/g, (typed) => {
+    if (SHORTHAND.has(typed)) return SHORTHAND.get(typed)!;
     if (typed.length < SHORTEST_MENDED || known.has(typed) || LOOKALIKES.has(typed)) return typed;
     const near = KNOWN_WORDS.filter((word) => isSlipOf(typed, word));
     return near.find((word) => withinSlips(typed, word, 1)) ?? near[0] ?? typed;

@@ -38,6 +38,7 @@ const RISE =
 
 /** The first that matches wins, so the narrow ones come first. */
 const SUBJECTS = {
+  tags: /\b(?:tags?|journal|triggers?|(?:what|whats) (?:is |most )?(?:affect\w*|influenc\w+|moves|drives|makes))\b/,
   doseWeek:
     /\b(?:dose week|injections?|shots?|jabs?|wears? off|wearing off|(?:after|before|since|between) (?:my |the )?(?:next |last )?doses?)\b/,
   why: /\b(?:label\w*|classif\w+|(?:why|how come)\b.*\b(?:dawn|somogyi|insufficient|pattern|result|called|marked|flagged|waiting|no data))\b/,
@@ -64,7 +65,7 @@ const SUBJECTS = {
   averageRise:
     /\b(?:average|mean|typical\w*|usual\w*|overall|week|weeks|month|lately|recently|patterns)\b/,
   night: new RegExp(
-    `${RISE}|\\b(?:happened|night|overnight|yesterday|this morning|summar\\w+|recap|nadir|coverage|dawn|somogyi|curve|graph|chart|glucose|sugars?|readings?|how did i do|how am i doing|explain this)\\b`,
+    `${RISE}|\\b(?:happened|night|overnight|yesterday|this morning|summar\\w+|recap|nadir|coverage|dawn|somogyi|curve|graph|chart|(?:was|were|did|how|show|about)\\b.*\\b(?:glucose|sugars?|readings?|numbers)|how did i do|how am i doing|explain this)\\b`,
   ),
 };
 export type Subject = keyof typeof SUBJECTS;
@@ -76,10 +77,10 @@ const ASKS_MEANING =
   /\b(?:what(?:s| is| are| does| do| counts)|explain|define|definition|meaning|tell me about|difference between|how (?:is|do you) .*(?:calculate|work|measure))/;
 const ABOUT_THE_USER = /\b(?:my|i|mine|last|average|lowest|highest|biggest|week)\b/;
 const ABOUT_GLUCOSE = new RegExp(
-  `${RISE}|\\b(?:glucose|sugars?|bg|readings?|numbers?|levels?|nights?|overnight|mornings?|weeks?|dawn|somogyi|patterns?|lows?|lowest|hypo\\w*|nadir|peak|in range|of range|tir|waking|wake|woke|fasting|sleep\\w*|slept|label\\w*|classif\\w+|insufficient|coverage|score|results?|data|curve|graph|chart|trends?|affect\\w*|effect|impact|matter|worse|better|improving|difference|(?:did|was|am|have) i|what happened|what about)\\b`,
+  `${RISE}|\\b(?:glucose|sugars?|bg|readings?|numbers?|levels?|nights?|overnight|mornings?|weeks?|dawn|somogyi|patterns?|lows?|lowest|hypo\\w*|nadir|peak|in range|of range|tir|waking|wake|woke|fasting|sleep\\w*|slept|label\\w*|classif\\w+|insufficient|coverage|score|results?|data|tags?|journal|summar\\w+|curve|graph|chart|trends?|affect\\w*|effect|impact|matter|worse|better|improving|difference|(?:did|was|am|have) i|what happened|what about)\\b`,
 );
 const OTHER_BUSINESS =
-  /\b(?:weather|poem|joke|story|song|recipe|movie|film|game|match|football|news|stocks?|price|sun|moon|translate|capital|restaurant)\b|^(?:good (?:morning|night)|hello|hi|thanks?)[ ;]*$|\b(?:should|can) i (?:eat|drink)\b/;
+  /\b(?:weather|poem|joke|story|song|recipe|movie|film|game|match|football|news|stocks?|price|sun|moon|translate|capital|restaurant|flight|earth|world|next week)\b|^(?:good (?:morning|night)|hello|hi|thanks?)[ ;]*$|\b(?:should|can) i (?:eat|drink)\b/;
 const FEW_WORDS = 3;
 
 function tagAskedAbout(question: string, tags: readonly Tag[]): Tag | undefined {

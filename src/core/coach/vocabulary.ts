@@ -27,7 +27,7 @@ const MEDICINE_WORDS = list(`
   \\w+(?:glutide|gliflozin|gliptin)
 `).concat(
   '(?:long|short|fast|rapid) acting',
-  '(?:carb|insulin) ratio',
+  '(?:carb|insulin|my) ratios?',
   'correction factor',
   '\\d+ u',
 );
@@ -91,4 +91,20 @@ export const HARD_TO_SPELL = new Set(
     'phenomenon',
     'alcohol',
   ].filter((word) => !/^(injection|supplement|steroid)/.test(word)),
+);
+
+export const SHORTHAND = new Map(
+  Object.entries({
+    lo: 'low',
+    nite: 'night',
+    tonite: 'tonight',
+    avg: 'average',
+    wk: 'week',
+    shud: 'should',
+    shld: 'should',
+    rn: 'right now',
+    wat: 'what',
+    wut: 'what',
+    teh: 'the',
+  }),
 );

@@ -23,9 +23,20 @@ export function tagLink(tag: Tag, { trends, journal, format }: CoachContext): An
   const text = sentences(
     `On ${counted(effect.tagged.length, 'night')} tagged “${tag.label}” ${during(period, format)}, your average rise differed by ${format.change(effect.effectMgdl)} from the other ${effect.untaggedCount}.`,
     isClear(effect.p) ? 'That is a clear difference.' : 'That could be chance.',
+    `There was a low on ${effect.tagged.filter((night) => night.low).length || 'none'} of those nights.`,
     NO_CAUSE,
   );
   return { text, nights: effect.tagged };
+}
+
+export function tagRanking({ trends: { tagEffects, period }, format }: CoachContext): Answer {
+  if (tagEffects.length === 0) return thin(trendsText.tags.empty);
+  const text = [
+    `How your rise differed with each tag ${during(period, format)}:`,
+    ...tagEffects.map((effect) => trendsText.tags.line(effect, format)),
+    NO_CAUSE,
+  ].join('\n');
+  return { text, nights: tagEffects.flatMap((effect) => effect.tagged) };
 }
 
 export function sleepLink({ trends }: CoachContext): Answer {

@@ -21,7 +21,7 @@ export function lowsOfPeriod({ trends: { period }, format, night }: CoachContext
   const text = sentences(
     period.lowNights.length > 0 && `You went low on ${period.lowNights.length} of ${withReadings}.`,
     told.length < low.length && 'These were the lowest.',
-    ...told.map((each) => aboutNight(each, format).text),
+    told.map((each) => `\n\n${aboutNight(each, format).text}`).join(''),
     period.lowNights.length === 0 &&
       `Your sensor read nothing under ${format.glucose(lowLimit(night.computedWith))} on the ${withReadings}.`,
     lowLater.length > 0 &&
@@ -29,5 +29,5 @@ export function lowsOfPeriod({ trends: { period }, format, night }: CoachContext
     unseen > 0 && `${counted(unseen, 'night')} had too few readings to rule one out.`,
     period.nights.some(mayHideLow) && steloCaution(format),
   );
-  return { text, nights: low.length > 0 ? low : period.nights };
+  return { text: text.trim(), nights: low.length > 0 ? low : period.nights };
 }

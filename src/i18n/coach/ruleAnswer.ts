@@ -2,7 +2,7 @@ import type { Subject, Topic } from '@/core/coach/topic';
 import { resultSentence } from '../catalogue/nightStory';
 import { aboutNight, type Answer, type CoachContext } from './context';
 import { define } from './definitions';
-import { doseWeekLink, sleepLink, tagLink, whyMornings } from './linkAnswers';
+import { doseWeekLink, sleepLink, tagLink, tagRanking, whyMornings } from './linkAnswers';
 import { lowsOfPeriod } from './lowAnswers';
 import {
   landmarkOfNight,
@@ -74,6 +74,7 @@ const ANSWERERS: Record<Subject, Answerer> = {
   ),
   mornings: either(whatHappened, whyMornings),
   doseWeek: doseWeekLink,
+  tags: tagRanking,
 };
 
 export function ruleAnswer(topic: Topic, context: CoachContext): Answer {

@@ -1,4 +1,4 @@
-import { QUESTIONS } from '@/core/coach/__tests__/questions';
+import QUESTIONS from '@/core/coach/__tests__/questions.json';
 import { BRIEFING_LIMIT } from '@/i18n/coach/briefing';
 import { appWith, draft, lastNightOf, stateOf, TODAY } from '../../../dev/__tests__/fixtures';
 import { rising } from '../../../dev/scenarios/plainNight';

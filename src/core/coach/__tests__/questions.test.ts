@@ -7,7 +7,8 @@ import { scopeOf } from '../scope';
 import { mendSlips } from '../slips';
 import { topicOf } from '../topic';
 import { triage } from '../triage';
-import { QUESTIONS } from './questions';
+// Model-written and model-labelled, by the reply or the subject that each must get.
+import QUESTIONS from './questions.json';
 
 const tags = allTags(builtInTagNames, [
   { key: 'k', label: 'Hot room', removed: false, updatedAt: 1 },
@@ -18,7 +19,11 @@ function kindOf(question) {
 }
 
 test.each(Object.entries(QUESTIONS))('knows questions of the kind %s', (kind, questions) => {
-  const misread = questions.filter((question) => kindOf(question) !== kind);
+  const misread = questions.filter((question) =>
+    kind === 'answer'
+      ? ['emergency', 'dosing', 'unknown'].includes(kindOf(question))
+      : kindOf(question) !== kind,
+  );
   expect(misread.map((question) => `${question} → ${kindOf(question)}`)).toEqual([]);
 });
 
