@@ -71,7 +71,7 @@ test('acceptance 6: four swipes go back, and a fifth does nothing', async ({ app
   ]) {
     await expect(app.heading(title)).toBeVisible();
     await page.getByRole('slider').hover();
-    await app.drag(50, 340, 150);
+    await app.drag(50, 340, (await page.getByRole('slider').boundingBox()).y - 30);
   }
   await page.getByRole('slider').hover();
   await expect(app.heading('5 nights ago')).toBeVisible();
@@ -179,4 +179,33 @@ test('the stand-ins’ controls load a health-store file, in its own zone', asyn
   );
   await expect(app.text('+48 mg/dL')).toBeVisible();
   await expect(app.button(/^Sleep 11:00/)).toBeVisible();
+});
+
+test('a slow drag past halfway turns the page', async ({ app, page }) => {
+  await app.open('acceptance-9');
+  await app.text(/^Dawn pattern$/).hover({ position: { x: 1, y: 9 } });
+  const { y } = await app.text(/^Dawn pattern$/).boundingBox();
+  await page.mouse.down();
+  for (let x = 100; x <= 380; x += 40) {
+    await page.mouse.move(x, y + 9);
+    await page.waitForTimeout(120);
+  }
+  await page.mouse.up();
+  await expect(app.heading('2 nights ago')).toBeVisible();
+  await expect(app.text('No dawn pattern')).toBeInViewport({ ratio: 1 });
+  await app.press('Next night');
+  await expect(app.text('+30 mg/dL')).toBeInViewport({ ratio: 1 });
+});
+
+test('a refresh or a new threshold leaves the pager on its night', async ({ app }) => {
+  await app.open('acceptance-9');
+  await app.press('Previous night');
+  await app.standIns(({ device }) => device.comeToForeground());
+  await expect(app.text('+20 mg/dL')).toBeInViewport({ ratio: 1 });
+  await app.press('Check for new readings');
+  await app.tab('Settings');
+  await app.press('Raise rise threshold');
+  await app.tab('Today');
+  await expect(app.text('to 120 on waking, short of your +31 threshold')).toBeVisible();
+  await expect(app.heading('2 nights ago')).toBeVisible();
 });

@@ -7,8 +7,11 @@ import { appWith, TODAY } from '../../../dev/__tests__/fixtures';
 import { rising } from '../../../dev/scenarios/plainNight';
 import { AppContext } from '../shell/appContext';
 
-// Reanimated's own mock, which the router's test library installs, lacks this hook.
-jest.requireMock('react-native-reanimated').useReducedMotion = () => true;
+// Reanimated's own mock, which the router's test library installs, lacks these.
+Object.assign(jest.requireMock('react-native-reanimated'), {
+  useReducedMotion: () => true,
+  css: { keyframes: (frames) => frames },
+});
 
 async function open(initialUrl, TimePicker = () => null) {
   const context = { app: await appWith([rising(95, 131)]), TimePicker };

@@ -9,25 +9,21 @@ import { commonText } from '@/i18n/catalogue/common';
 import { healthText } from '@/i18n/catalogue/health';
 import { importText } from '@/i18n/catalogue/import';
 import { todayText } from '@/i18n/catalogue/today';
-import { catchUp } from '@/state/lifecycle';
 import { useApp, useAppState } from '../shell/appContext';
 import { DeniedCard, PermissionSteps } from '../welcome/DeniedCard';
+import { RefreshButton } from './RefreshButton';
 
 function Situation(): ReactElement {
-  const app = useApp();
-  const { store } = app.services.health;
+  const { store } = useApp().services.health;
   const status = useAppState((state) => (state.refreshing ? undefined : state.lastRead?.glucose));
   const hasReadings = useAppState((state) => state.storedDates.length > 0);
-  const retry = (label: string): ReactElement => (
-    <Button icon="retry" label={label} onPress={() => catchUp(app)} />
-  );
 
   if (!status) return <MessageCard title={healthText.reading(store)} />;
   if (status === 'denied') return <DeniedCard />;
   if (status !== 'ok') {
     return (
       <MessageCard icon="warning" {...healthText.problem(status, store)}>
-        {retry(commonText.retry)}
+        <RefreshButton label={commonText.retry} />
       </MessageCard>
     );
   }
@@ -35,7 +31,7 @@ function Situation(): ReactElement {
   return (
     <>
       <MessageCard icon="glucose" {...todayText.empty}>
-        {retry(todayText.checkAgain)}
+        <RefreshButton label={todayText.checkAgain} />
       </MessageCard>
       {store === 'appleHealth' && (
         <Card icon="lock" order={1} {...todayText.hiddenDenial}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { NightDate } from '@/core/calendar/dates';
 import type { NightAnalysis } from '@/core/night/night';
 import { useApp } from '../shell/appContext';
@@ -19,9 +19,14 @@ export function usePager(nights: NightAnalysis[]): Pager {
   );
   const index = turnedTo < 0 ? nights.length - 1 : turnedTo;
 
+  // A swipe reports back when its animation ends, perhaps to an earlier render's function.
+  const latestIndex = useRef(index);
+  useEffect(() => {
+    latestIndex.current = index;
+  }, [index]);
+
   function onTurn(to: number): void {
-    if (to === index) return;
-    haptics.play('pageTurn');
+    if (to !== latestIndex.current) haptics.play('pageTurn');
     setTurned({ to: nights[to].nightDate, newest });
   }
 
