@@ -1,7 +1,7 @@
 // The dev entry: the whole app on stand-ins, in a browser or in a development build.
 import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { phoneDate } from '@/core/calendar/dates';
 import { phoneLocale } from '@/services/device/adapters/phoneLocale';
 import { PhoneTimePicker } from '@/services/timePicker/adapters/PhoneTimePicker';
@@ -34,6 +34,10 @@ const standIns = createStandIns({
   now,
   locale: phoneLocale(),
   storage: storageAfter(seedStorage(storage, scenario, options.skipsWelcome), storage),
+});
+
+AppState.addEventListener('change', (state) => {
+  if (state === 'active') standIns.device.comeToForeground();
 });
 
 if (inBrowser) startDawnline(fitToBrowser(standIns, options), BrowserTimePicker);

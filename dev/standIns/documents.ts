@@ -1,10 +1,4 @@
-import type {
-  CachedFile,
-  Documents,
-  PickedFile,
-  ShareAnchor,
-  TextFile,
-} from '@/services/documents/documents';
+import type { CachedFile, Documents, ShareAnchor, TextFile } from '@/services/documents/documents';
 import { createListeners, type Listeners } from './listeners';
 
 /** For a PDF, `text` is the HTML that the phone would print. */
@@ -17,10 +11,6 @@ export interface DocumentsStandIn extends Documents {
   shared: SharedFile[];
   printing: 'works' | 'fails' | 'hangs';
   onShare: Listeners<SharedFile>['add'];
-}
-
-export function pickedText(text: string): PickedFile {
-  return { bytes: text.length, text: async () => text };
 }
 
 export function documentsStandIn(): DocumentsStandIn {

@@ -9,6 +9,8 @@ const ROOMY_COLUMN = 320;
 /** Widths follow from the window, so that a chart draws at once and waits for no measuring. */
 export interface Layout {
   isTablet: boolean;
+  /** A tablet held upright: a chart that matters most can run across both columns. */
+  isTall: boolean;
   /** The window, less its safe area. */
   screenWidth: number;
   contentWidth: number;
@@ -20,7 +22,7 @@ export interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const screenWidth = width - 2 * Math.max(left, right);
   const isTablet = screenWidth >= TABLET_WIDTH;
@@ -29,6 +31,7 @@ export function useLayout(): Layout {
   const columnWidth = isTablet ? (contentWidth - space.base) / 2 : contentWidth;
   return {
     isTablet,
+    isTall: isTablet && height > width,
     screenWidth,
     contentWidth,
     cardInnerWidth: columnWidth - 2 * space.base,

@@ -23,7 +23,12 @@ export async function deleteEverything(app: App): Promise<boolean> {
     return withStorage(app, async () => {
       await app.db.erase();
       await loadAfresh(app);
-      app.store.update({ lastRead: null, foundUnreadable: false, storageFailed: false });
+      app.store.update({
+        choices: {},
+        lastRead: null,
+        foundUnreadable: false,
+        storageFailed: false,
+      });
     });
   });
   await Promise.allSettled([publishGlance(app), notifier.dismissAll(), documents.sweep()]);

@@ -2,6 +2,7 @@
 import { breathe } from '@/core/async';
 import { isWithin, type DateRange, type NightDate } from '@/core/calendar/dates';
 import type { NightRecord } from '@/core/night/record';
+import { mergeChoices } from '@/core/settings';
 import { choicesKind, correctionKind, journalKind, tagKind, welcomeKind } from '@/db/kinds';
 import { nightKind } from '@/db/nightKind';
 import { withStorage, type App } from './app';
@@ -101,7 +102,8 @@ export async function loadAfresh(app: App): Promise<void> {
     phase: 'open',
     storedDates,
     customTags: [...tags.values()],
-    choices: choices ?? {},
+    // A setting changed a moment ago may still be waiting its turn to be stored.
+    choices: mergeChoices(choices ?? {}, app.store.getState().choices),
     welcomed: welcomedAt !== undefined,
   });
 }

@@ -6,7 +6,7 @@ export function anyOf(words: readonly string[]): string {
   return `\\b(?:${words.join('|')})\\b`;
 }
 
-export const MEDICINE_NAMES = list(`
+const MEDICINE_NAMES = list(`
   insulin metformin glucophage glumetza fortamet semaglutide ozempic wegovy rybelsus tirzepatide
   mounjaro zepbound dulaglutide trulicity liraglutide victoza saxenda exenatide byetta bydureon
   lixisenatide adlyxin lyxumia orforglipron retatrutide glargine lantus toujeo basaglar abasaglar

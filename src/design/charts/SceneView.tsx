@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { G, Path, Svg, Text } from 'react-native-svg';
 import { useLayout } from '../layout';
 import { useLook } from '../theme';
@@ -14,9 +14,11 @@ const LARGEST_LABEL_SCALE = 1.35;
 /** The room for a chart that fills a card. */
 export function useCardCanvas(height: number): Canvas {
   const { cardInnerWidth, fontScale, isTablet } = useLayout();
+  const window = useWindowDimensions();
   return {
     width: cardInnerWidth,
-    height: Math.round(height * (isTablet ? 1.35 : 1)),
+    // A phone on its side is as wide as a tablet, but a chart must still fit its height.
+    height: Math.round(Math.min(height * (isTablet ? 1.35 : 1), window.height / 2)),
     fontSize: LABEL_SIZE * Math.min(fontScale, LARGEST_LABEL_SCALE),
   };
 }

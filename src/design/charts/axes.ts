@@ -24,6 +24,7 @@ export interface ValueAxis {
 }
 
 const LABEL_GAP = 6;
+const TICK_SPACING = 48;
 
 /** What is left for the data once the axes, and `rowsAbove` lines of labels, have their room. */
 export function plotOf(
@@ -62,7 +63,11 @@ export function valueAxis({
   // Keeps a mark at the highest or lowest value inside the plot.
   const headroom = fontSize * 0.8;
   const y = scaleLinear([least, most], [plot.bottom - headroom, plot.top + headroom]);
-  const round = ticks(inUnit(least, format.unit), inUnit(most, format.unit), 3)
+  const round = ticks(
+    inUnit(least, format.unit),
+    inUnit(most, format.unit),
+    (plot.bottom - plot.top) / TICK_SPACING,
+  )
     .map((tick) => toMgdl(tick, format.unit))
     .filter((mgdl) => mgdl >= least && mgdl <= most);
   const labels = withoutCollisions(

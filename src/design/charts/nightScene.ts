@@ -46,7 +46,7 @@ interface Frame extends Pick<NightScene, 'x' | 'y' | 'plot'> {
 }
 
 /** The window, a little before it and two hours after, and any low that the night reports. */
-export function chartSpan(night: NightAnalysis): TimeSpan {
+function chartSpan(night: NightAnalysis): TimeSpan {
   const lows = [night.low, night.lowFingerStick].filter((low) => low !== null);
   const lowFirst = night.lowestBeforeBed;
   if (lowFirst && lowFirst.mgdl < lowLimit(night.computedWith)) lows.push(lowFirst);

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import type { IconName } from '../icons';
 import { flow } from '../layout';
 import { useLook } from '../theme';
@@ -58,16 +58,18 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactElemen
   // The browser's switch has a thumb colour of its own for "on".
   const thumb = { thumbColor: palette.onSky, activeThumbColor: palette.onSky };
   return (
-    <InfoRow {...row}>
-      <Switch
-        {...thumb}
-        aria-label={row.title}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ false: palette.outline, true: palette.accent }}
-        style={styles.switch}
-      />
-    </InfoRow>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <InfoRow {...row}>
+        <Switch
+          {...thumb}
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: palette.outline, true: palette.accent }}
+          style={styles.switch}
+        />
+      </InfoRow>
+    </Pressable>
   );
 }
 

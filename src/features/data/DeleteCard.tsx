@@ -27,23 +27,22 @@ export function DeleteCard(): ReactElement {
 
   return (
     <Card {...dataText.remove} order={1}>
-      {DELETIONS.map((deletion) =>
-        deletion === asking ? (
-          <Confirm
-            key={deletion.label}
-            question={deletion.question}
-            confirmLabel={dataText.confirmDeletion}
-            onConfirm={() => confirm(deletion)}
-            onCancel={() => setAsking(null)}
-          />
-        ) : (
+      {asking ? (
+        <Confirm
+          question={asking.question}
+          confirmLabel={dataText.confirmDeletion}
+          onConfirm={() => confirm(asking)}
+          onCancel={() => setAsking(null)}
+        />
+      ) : (
+        DELETIONS.map((deletion) => (
           <Button
             key={deletion.label}
             tone="danger"
             label={deletion.label}
             onPress={() => setAsking(deletion)}
           />
-        ),
+        ))
       )}
       {finished && <Notice text={finished.done} />}
     </Card>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { NOTE_LIMIT, toggled } from '@/core/journal/journal';
 import { Button } from '@/design/components/Button';
 import { Confirm } from '@/design/components/Confirm';
@@ -31,10 +31,17 @@ function JournalForm({ night, heading }: NightSheetProps): ReactElement {
   const suggestions = useSuggestions(night);
   const newTag = useNewTag();
   const [draft, setDraft] = useState<JournalDraft>(entry ?? EMPTY_DRAFT);
+  const scroller = useRef<ScrollView>(null);
+  const [writing, setWriting] = useState(false);
   const [failed, setFailed] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const hasTypedTag = newTag.name.trim() !== '';
   const guard = useLeaveGuard(hasTypedTag || gist(draft) !== gist(entry ?? EMPTY_DRAFT));
+
+  // The keyboard shrinks the sheet after the note has taken focus.
+  function keepNoteInView(): void {
+    if (writing) scroller.current?.scrollToEnd();
+  }
 
   function toggle(tag: string): void {
     setDraft((last) => ({ ...last, tags: toggled(last.tags, tag) }));
@@ -91,7 +98,7 @@ function JournalForm({ night, heading }: NightSheetProps): ReactElement {
 
   return (
     <SheetRoute {...heading} footer={footer}>
-      <Scroller contentContainerStyle={sheetBody}>
+      <Scroller ref={scroller} contentContainerStyle={sheetBody} onLayout={keepNoteInView}>
         <SuggestionList {...suggestions} chosen={draft.tags} onToggle={toggleSuggestion} />
         <View style={flow.stack}>
           <Text strong>{journalText.tags}</Text>
@@ -114,6 +121,8 @@ function JournalForm({ night, heading }: NightSheetProps): ReactElement {
             value={draft.note}
             maxLength={NOTE_LIMIT}
             onChangeText={(note) => setDraft((last) => ({ ...last, note }))}
+            onFocus={() => setWriting(true)}
+            onBlur={() => setWriting(false)}
             style={styles.note}
           />
         </View>

@@ -7,6 +7,8 @@ import { Legend, Swatch, SWATCH_CENTRE } from '@/design/charts/Legend';
 import { nightScene } from '@/design/charts/nightScene';
 import { markAt } from '@/design/charts/scene';
 import { SceneView, useCardCanvas } from '@/design/charts/SceneView';
+import { useLayout } from '@/design/layout';
+import { space } from '@/design/tokens';
 import { nightText } from '@/i18n/catalogue/night';
 import { cursorText, curveLabel } from '@/i18n/catalogue/nightStory';
 import { useFormat } from '../shell/appContext';
@@ -15,7 +17,10 @@ const FINGER_STICK = markAt('square', SWATCH_CENTRE, SWATCH_CENTRE, 48, { fill: 
 
 export function NightChart({ night }: { night: NightAnalysis }): ReactElement {
   const format = useFormat();
-  const scene = nightScene(night, useCardCanvas(190), format);
+  const { isTall, isTablet, contentWidth } = useLayout();
+  const canvas = useCardCanvas(isTablet ? 270 : 190);
+  const width = isTall ? contentWidth - 2 * space.base : canvas.width;
+  const scene = nightScene(night, { ...canvas, width }, format);
   const readings = sliceSeries(night.trace, scene.span);
   const hasReadings = readings.times.length > 0;
   const label = curveLabel(night, format);

@@ -16,28 +16,42 @@ import { ResultCard } from './ResultCard';
 /** One night's page, on Today or on its own. */
 export function NightDetails({ night }: { night: NightAnalysis }): ReactElement {
   const format = useFormat();
-  // On a tablet the actions lie high on the sky, where their labels need a card behind them.
-  const { isTablet } = useLayout();
+  const { isTablet, isTall } = useLayout();
+  const result = <ResultCard night={night} />;
+  const figures = <FigureCards night={night} />;
   const actions = <NightActions night={night} />;
+  const rest = (
+    <>
+      {/* On a tablet the actions can lie on the sky, where their labels need a card behind them. */}
+      {isTablet ? <Card order={2}>{actions}</Card> : actions}
+      <Card order={3}>
+        <NightJournal date={night.nightDate} />
+        <LinkRow
+          icon="sleep"
+          end="edit"
+          title={hoursText.sleep(windowLine(night, format))}
+          detail={windowSource(night)}
+          onPress={() => openForNight('hours', night.nightDate)}
+        />
+      </Card>
+    </>
+  );
+  if (!isTall)
+    return (
+      <Columns
+        first={result}
+        second={
+          <>
+            {figures}
+            {rest}
+          </>
+        }
+      />
+    );
   return (
-    <Columns
-      first={<ResultCard night={night} />}
-      second={
-        <>
-          <FigureCards night={night} />
-          {isTablet ? <Card order={2}>{actions}</Card> : actions}
-          <Card order={3}>
-            <NightJournal date={night.nightDate} />
-            <LinkRow
-              icon="sleep"
-              end="edit"
-              title={hoursText.sleep(windowLine(night, format))}
-              detail={windowSource(night)}
-              onPress={() => openForNight('hours', night.nightDate)}
-            />
-          </Card>
-        </>
-      }
-    />
+    <>
+      {result}
+      <Columns first={figures} second={rest} />
+    </>
   );
 }

@@ -143,7 +143,7 @@ function patternSentence(night: AnalyzableNight, format: Format): string {
     const noLow = !night.low && !night.lowFingerStick && !mayHideLow(night);
     return `Rose ${course}${noLow ? ', with no low before it' : ''}${end}`;
   }
-  if (night.riseMgdl <= 0) return `Went ${course}${end}`;
+  if (night.riseMgdl <= 0) return `No rise: ${course}${end}`;
   return `Rose ${course}, short of your ${format.signed(computedWith.riseThreshold)} threshold${end}`;
 }
 

@@ -4,7 +4,7 @@ import { healthText } from './health';
 export const todayText = {
   previous: 'Previous night',
   next: 'Next night',
-  checkAgain: 'Check again',
+  checkAgain: 'Check for new readings',
   empty: {
     title: 'No glucose readings yet.',
     body: 'Make sure your monitor app writes to the health store.',

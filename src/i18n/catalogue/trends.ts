@@ -81,7 +81,7 @@ export const trendsText = {
     title: 'Tags and your rise',
     caption:
       'Your average rise with a tag, against without it. It shows what went together, not a cause.',
-    empty: `Tag your nights in the journal. A tag shows here once ${MIN_TAG_NIGHTS} analyzable nights have it and ${MIN_TAG_NIGHTS} do not.`,
+    empty: `Tag your nights in the journal. A tag can be compared once ${MIN_TAG_NIGHTS} analyzable nights have it and ${MIN_TAG_NIGHTS} do not.`,
     basis: ({ tagged, untaggedCount }: TagEffect) =>
       `${nights(tagged.length)}, against ${untaggedCount}`,
     line: (effect: TagEffect, format: Format) =>
