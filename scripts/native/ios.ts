@@ -48,6 +48,10 @@ export function checkIos(): void {
     assert.deepEqual(info.UIRequiredDeviceCapabilities, ['arm64']);
   });
 
+  test('builds its bundle with the source map apart, as the size check measures it', () => {
+    assert.match(textOf('ios/.xcode.env'), /^export SOURCEMAP_FILE=/m);
+  });
+
   test('links its modules, and builds the patched background task from source', () => {
     const { linked, fromSource } = linking('ios');
     const wanted = [
