@@ -30,6 +30,8 @@ export const SETTING_BOUNDS_MGDL = {
 export const SLEEP_MERGE_GAP = 30 * MINUTE;
 export const SHORTEST_SLEEP = 3 * HOUR;
 export const LONGEST_CHOSEN_SLEEP = 14 * HOUR;
+/** A longer sample is a tracker that was left running. */
+export const LONGEST_SLEEP_SAMPLE = 24 * HOUR;
 export const NEARBY_SLEEP = 2 * HOUR;
 
 export const NADIR_CUTOFF = 30 * MINUTE;

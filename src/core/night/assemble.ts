@@ -71,13 +71,14 @@ function withFeed(stored: Readings, feed: Feed, span: TimeSpan): Readings {
   const sensor = traceIn(feed.sensor, feed.origin, span);
   const fingerSticks = traceIn(feed.fingerSticks, feed.origin, span);
   const sensed = spanOfReadings(sensor);
-  // A finger-stick that is gone from among fresh readings was deleted: a typing slip, most likely.
-  const covered = spanOfReadings(sensor, fingerSticks);
   return {
-    traces: sensed ? overlayTrace(stored.traces, sensor, sensed) : stored.traces,
-    fingerSticks: covered
-      ? overlayTrace(stored.fingerSticks, fingerSticks, covered)
-      : stored.fingerSticks,
+    traces: overlayTrace(stored.traces, sensor),
+    // A finger-stick that is gone from among fresh readings was deleted: a typing slip, most likely.
+    fingerSticks: overlayTrace(
+      stored.fingerSticks,
+      fingerSticks,
+      sensed && feed.origin === 'health' ? [sensed] : [],
+    ),
   };
 }
 

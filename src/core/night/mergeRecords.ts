@@ -1,12 +1,8 @@
 import { startsIn, type NightRecord } from './record';
-import { spanOfReadings } from './series';
 import { overlayTrace, type Origin, type Trace } from './trace';
 
 function overlayAll(under: Trace[], over: Trace[]): Trace[] {
-  return over.reduce((traces, trace) => {
-    const covered = spanOfReadings(trace);
-    return covered ? overlayTrace(traces, trace, covered) : traces;
-  }, under);
+  return over.reduce((traces, trace) => overlayTrace(traces, trace), under);
 }
 
 /** Two devices' records of one night. Ours wins where both have something; theirs fills the rest. */

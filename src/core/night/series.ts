@@ -69,11 +69,31 @@ export function spanOfReadings(...all: Series[]): TimeSpan | null {
   return spans.length > 0 ? spanAround(spans[0], spans) : null;
 }
 
-/** Fresh readings stand for all of the time that they cover; stored ones for the rest. */
-export function overlaySeries(stored: Series, fresh: Series, covered: TimeSpan): Series {
-  if (stored.times.length === 0) return fresh;
-  const [from, to] = indexesIn(stored, covered);
-  const join = (key: keyof Series): number[] =>
-    stored[key].slice(0, from).concat(fresh[key], stored[key].slice(to));
-  return { times: join('times'), values: join('values') };
+/** The stretches in which no two readings are further apart than `longestGap`. */
+export function stretchesOf({ times }: Series, longestGap: number): TimeSpan[] {
+  const stretches: TimeSpan[] = [];
+  for (const time of times) {
+    const last = stretches[stretches.length - 1];
+    if (last && time - last.end <= longestGap) last.end = time;
+    else stretches.push({ start: time, end: time });
+  }
+  return stretches;
+}
+
+/** Fresh readings stand for the spans that they cover, and stored ones for the rest. */
+export function overlaySeries(stored: Series, fresh: Series, covered: readonly TimeSpan[]): Series {
+  const merged: Series = { times: [], values: [] };
+  const take = ({ times, values }: Series, index: number): void => {
+    merged.times.push(times[index]);
+    merged.values.push(values[index]);
+  };
+  let next = 0;
+  stored.times.forEach((time, index) => {
+    while (fresh.times[next] < time) take(fresh, next++);
+    const isReplaced =
+      fresh.times[next] === time || covered.some(({ start, end }) => time >= start && time <= end);
+    if (!isReplaced) take(stored, index);
+  });
+  while (next < fresh.times.length) take(fresh, next++);
+  return merged;
 }

@@ -1,5 +1,5 @@
 import { HOUR, lengthOf, SECOND, spanAround, type TimeSpan } from '../calendar/durations';
-import { SLEEP_MERGE_GAP } from '../clinical';
+import { LONGEST_SLEEP_SAMPLE, SLEEP_MERGE_GAP } from '../clinical';
 import type { SleepSample } from '../health';
 
 export interface SleepSession extends TimeSpan {
@@ -56,7 +56,7 @@ function inWholeSeconds(sample: SleepSample): SleepSample {
 export function mergeSleep(samples: readonly SleepSample[]): TrackedSession[] {
   const byStart = (a: TimeSpan, b: TimeSpan): number => a.start - b.start || a.end - b.end;
   const sorted = samples
-    .filter((sample) => lengthOf(sample) >= 0)
+    .filter((sample) => lengthOf(sample) >= 0 && lengthOf(sample) <= LONGEST_SLEEP_SAMPLE)
     .map(inWholeSeconds)
     .sort(byStart);
   const staged = groupAcrossGaps(sorted.filter((sample) => sample.stage !== 'inBed'));

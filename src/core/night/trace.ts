@@ -1,6 +1,6 @@
 import type { TimeSpan } from '../calendar/durations';
-import { LINGO_BEYOND_MGDL, SENSOR_LIMITS_MGDL } from '../clinical';
-import { NO_READINGS, overlaySeries, type Series } from './series';
+import { LINGO_BEYOND_MGDL, SENSOR_LIMITS_MGDL, SLOW_STEP, STEP_SLACK } from '../clinical';
+import { overlaySeries, stretchesOf, type Series } from './series';
 
 export const FILE_ORIGINS = ['libreview', 'clarity', 'lingo'] as const;
 export type FileOrigin = (typeof FILE_ORIGINS)[number];
@@ -14,11 +14,17 @@ export interface Trace extends Series {
   monitors: string[];
 }
 
-/** The traces, with a fresh one laid over that of the same origin. */
-export function overlayTrace(traces: readonly Trace[], fresh: Trace, covered: TimeSpan): Trace[] {
+/** The traces, with a fresh one laid over that of its origin. A hole in it takes nothing away. */
+export function overlayTrace(
+  traces: readonly Trace[],
+  fresh: Trace,
+  covered?: TimeSpan[],
+): Trace[] {
   const { origin } = fresh;
   const earlier = traces.find((trace) => trace.origin === origin);
-  const { times, values } = overlaySeries(earlier ?? NO_READINGS, fresh, covered);
+  const { times, values } = earlier
+    ? overlaySeries(earlier, fresh, covered ?? stretchesOf(fresh, SLOW_STEP + STEP_SLACK))
+    : fresh;
   const monitors = [...new Set([...(earlier?.monitors ?? []), ...fresh.monitors])];
   return [...traces.filter((trace) => trace !== earlier), { times, values, origin, monitors }]
     .filter((trace) => trace.times.length > 0)

@@ -65,6 +65,13 @@ test.each([
   },
 );
 
+test('a later file with a hole in it does not take away an earlier file’s low', async () => {
+  const app = await appWith([]);
+  await bring(app, fileOf([rising(50, 120)]));
+  await bring(app, fileOf([{ ...rising(50, 120), gap: [0, 5] }]));
+  expect(lastNightOf(app)).toMatchObject({ classification: 'somogyi', low: { mgdl: 50 } });
+});
+
 test('removing a file leaves the health store’s nights and the journal', async () => {
   const app = await appWith([DAWN]);
   await saveJournal(app, '2027-01-06', draft(['stress']));

@@ -86,6 +86,11 @@ test('a mistyped finger-stick goes once it is deleted from the health store', as
 
 test.each([
   ['an empty store', { contents: {} }, 'ok'],
+  [
+    'a read with a hole in it',
+    { contents: contentsFor([{ ...DAWN, sleep: [[0, 6]], gap: [1, 5] }]) },
+    'ok',
+  ],
   ['sleep that has gone', { contents: { glucose: contentsFor([DAWN]).glucose } }, 'ok'],
   ['a locked phone', { problems: { all: 'locked' } }, 'locked'],
   ['a failed read', { problems: { all: 'failed' } }, 'failed'],

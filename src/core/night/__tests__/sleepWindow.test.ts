@@ -82,6 +82,14 @@ test.each([
     ],
     [7, 14, 7, 'stages'],
   ],
+  [
+    'ignores a tracker left running for days',
+    [
+      [-10, 20, 'inBed'],
+      [-1, 6],
+    ],
+    [-1, 6, 7, 'stages'],
+  ],
   ['never takes a nap', [[1, 3.9]], [-1, 7, 8, 'manual']],
   ['falls back on the usual hours', [], [-1, 7, 8, 'manual']],
 ])('%s', async (_, samples, [bed, wake, hours, sleepSource]) => {
