@@ -8,7 +8,7 @@ const SCREENS = {
   denied: ['denied', '/', 'Help for your monitor'],
   empty: ['empty', '/', 'Check the permission'],
   failing: ['failing', '/', 'Help for your monitor'],
-  today: ['partly-denied', '/', 'may not read your sleep'],
+  today: ['partly-denied', '/', 'is not allowed to read your sleep'],
   lowNight: ['default', '/night/2027-01-05', 'Somogyi pattern'],
   insufficient: ['acceptance-7', '/', 'Insufficient data'],
   trends: ['default', '/trends', 'a clear difference'],

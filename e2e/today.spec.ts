@@ -144,7 +144,7 @@ test('late readings show as waiting, until they come', async ({ app }) => {
 
 test('with sleep denied, the usual hours stand in, with a note', async ({ app }) => {
   await app.open('partly-denied');
-  await expect(app.text('Dawnline may not read your sleep')).toBeVisible();
+  await expect(app.text('Dawnline is not allowed to read your sleep')).toBeVisible();
   await expect(app.button(/the usual hours/)).toBeVisible();
 });
 
@@ -155,7 +155,7 @@ test('permission withdrawn later keeps the nights and offers Open Settings', asy
     health.problems = { all: 'denied' };
     device.comeToForeground();
   });
-  await expect(app.heading('Dawnline may not read your glucose')).toBeVisible();
+  await expect(app.heading('Glucose access is off')).toBeVisible();
   await expect(app.button('Open Settings')).toBeVisible();
   await expect(app.button('Share PDF')).toBeVisible();
 });

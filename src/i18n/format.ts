@@ -114,7 +114,9 @@ export function decimal(value: number, digits: number): string {
 /** Never rounds a little to nothing, or nearly all to all. */
 export function percent(share: number): string {
   if (share > 0 && share < 1) return '<1%';
-  return `${share < 100 ? Math.min(99, Math.round(share)) : 100}%`;
+  // Halves go towards 50, so that a share and the rest of it add up to 100.
+  const rounded = share > 50 ? -Math.round(-share) : Math.round(share);
+  return `${share < 100 ? Math.min(99, rounded) : 100}%`;
 }
 
 /** Rounded down, so that a night just short of 70% never reads as 70%. */

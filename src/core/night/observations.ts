@@ -17,8 +17,8 @@ function afterWaking(night: NightAnalysis): TimeSpan {
   return { start: night.windowEnd + 1, end: night.windowEnd + AFTER_WAKING };
 }
 
-export function nadirWasAtBedtime(night: AnalyzableNight): boolean {
-  return night.nadirTime - night.windowStart <= AT_BEDTIME;
+export function wasLowestAtBedtime(night: AnalyzableNight): boolean {
+  return night.nadirTime - night.windowStart <= AT_BEDTIME && night.nadirMgdl === night.lowestMgdl;
 }
 
 export function riseStartTime(night: AnalyzableNight): number {

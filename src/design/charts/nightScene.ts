@@ -77,6 +77,11 @@ function landmarks(night: NightAnalysis, { x, y }: Frame): Outline[] {
   });
 }
 
+function lowApartFromNadir({ low, nadirTime }: NightAnalysis, { x, y }: Frame): Outline[] {
+  if (!low || low.time === nadirTime) return [];
+  return [markAt('circle', x(low.time), y(low.mgdl), 60, { fill: 'low' })];
+}
+
 function bedAndWakeLabels(night: NightAnalysis, { x, canvas, format }: Frame): Label[] {
   const size = canvas.fontSize;
   const labelAt = (word: string, time: number): Label => ({
@@ -190,7 +195,7 @@ export function nightScene(
     labels.push(riseLabel(night, points, frame));
   }
   if (full) {
-    outlines.push(...landmarks(night, frame));
+    outlines.push(...lowApartFromNadir(night, frame), ...landmarks(night, frame));
     labels.push(...bedAndWakeLabels(night, frame));
   }
   const { width, height } = canvas;

@@ -68,5 +68,6 @@ test('figures follow the unit and the clock, and rounding hides nothing', () => 
   const american = createFormat({ languageTag: 'en-US', uses24Hour: false }, 'mmol/L');
   expect([36, -18, -0.4].map(american.signed)).toEqual(['+2.0', '−1.0', '0.0']);
   expect(['00:05', '12:00'].map(american.clock)).toEqual(['12:05\u00a0AM', '12:00\u00a0PM']);
+  expect([87.5, 12.5].map(percent)).toEqual(['87%', '13%']);
   expect([percent(0.2), percent(99.8), coverage(69.9)]).toEqual(['<1%', '99%', '69%']);
 });

@@ -12,8 +12,8 @@ function problem(
   switch (status) {
     case 'denied':
       return {
-        title: 'Dawnline may not read your glucose',
-        body: `It needs your permission in ${name[store]} to show new nights.`,
+        title: 'Glucose access is off',
+        body: `Dawnline needs your permission in ${name[store]} to show new nights.`,
       };
     case 'locked':
       return { title: `${name[store]} is locked`, body: 'Unlock your device, then try again.' };

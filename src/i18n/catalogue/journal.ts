@@ -39,7 +39,7 @@ export const journalText = {
     if (problem === 'unavailable') return `Suggestions need ${healthText.name[store]}.`;
     if (problem === 'unsupported')
       return `${hidden} ${healthText.name[store]} does not record ${what}.`;
-    return `${hidden} Dawnline ${problem === 'denied' ? 'may' : 'could'} not read your ${what}.`;
+    return `${hidden} Dawnline ${problem === 'denied' ? 'is not allowed to' : 'could not'} read your ${what}.`;
   },
   tags: 'The day and night',
   note: 'Note',

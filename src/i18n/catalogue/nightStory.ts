@@ -13,7 +13,7 @@ import {
   continuedRise,
   lowAfterWaking,
   mayHideLow,
-  nadirWasAtBedtime,
+  wasLowestAtBedtime,
   readingsExpectedAt,
 } from '@/core/night/observations';
 import type { GlucosePoint } from '@/core/night/series';
@@ -129,7 +129,7 @@ function patternSentence(night: AnalyzableNight, format: Format): string {
   const { lowestBeforeBed: earlier, computedWith } = night;
   const lowCameFirst =
     night.classification === 'somogyi' && night.nadirMgdl >= computedWith.hypoThreshold;
-  const fromBedtime = nadirWasAtBedtime(night) && night.riseMgdl > 0 && !lowCameFirst;
+  const fromBedtime = wasLowestAtBedtime(night) && night.riseMgdl > 0;
   const when = fromBedtime ? 'at bedtime, its lowest point,' : at(night.nadirTime);
   const course = `from ${figure(night.nadirMgdl)} ${when} to ${figure(night.wakingMgdl)} on waking`;
   const top = continuedRise(night);

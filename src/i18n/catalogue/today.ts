@@ -36,5 +36,5 @@ export const todayText = {
   nothingNew: (store: HealthStoreName) =>
     `No readings for last night. Check that your monitor app writes to ${healthText.name[store]}, and that Dawnline may read it.`,
   sleepFailed: 'Your sleep could not be read, so the newest nights may be using your usual hours.',
-  sleepDenied: 'Dawnline may not read your sleep, so it uses your usual hours.',
+  sleepDenied: 'Dawnline is not allowed to read your sleep, so it uses your usual hours.',
 };

@@ -20,8 +20,8 @@ export const welcomeText = {
   beforeYouStart: 'Before you start',
   accept: 'I understand',
   connecting: (store: HealthStoreName) => ({
-    title: `Connect ${healthText.name[store]}`,
-    body: 'Dawnline needs your glucose. The rest is up to you.',
+    title: 'Connect your readings',
+    body: `Dawnline needs your glucose from ${healthText.name[store]}. The rest is up to you.`,
   }),
   reads: {
     glucose: { title: 'Blood glucose', detail: 'To draw each night and measure its rise.' },

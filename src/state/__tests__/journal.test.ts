@@ -82,7 +82,7 @@ test('a denied or unsupported type hides its own suggestion, with a note', async
   ).toMatchObject({
     offered: [{ tag: 'lateDinner' }],
     notes: [
-      expect.stringContaining('may not read your workouts'),
+      expect.stringContaining('not allowed to read your workouts'),
       expect.stringContaining('does not record drinks'),
     ],
   });
