@@ -61,12 +61,14 @@ async function readAndKeep(app: App): Promise<ReadOutcome> {
   // A mark is the newest sample, not the time of reading: iOS answers a denied read with nothing.
   const glucoseMark = max([marks.glucose, feed.sensor.times.at(-1)], (time) => time);
 
-  const ownSleepFrom = firstNightToRead(marks.sleep, now);
-  const newNightsNeedSleep = glucoseMark !== marks.glucose && feedFrom < ownSleepFrom;
-  const sleepFrom = newNightsNeedSleep ? feedFrom : ownSleepFrom;
+  const newNightsNeedSleep =
+    glucoseMark !== marks.glucose && feedFrom < firstNightToRead(marks.sleep, now);
+  // The mark itself goes back, so that the sleep is still owed if this read fails.
+  const sleepReadUpTo = newNightsNeedSleep ? marks.glucose : marks.sleep;
+  const sleepFrom = firstNightToRead(sleepReadUpTo, now);
   const sleepRead = await health.getSleepSamples(startOfRead(sleepFrom), now);
   const sleep = itemsOf(sleepRead);
-  const sleepMark = max([{ end: marks.sleep }, ...sleep], ({ end }) => end);
+  const sleepMark = max([{ end: sleepReadUpTo }, ...sleep], ({ end }) => end);
 
   await withStorage(app, async () => {
     // Everything may have been deleted while the store was answering.

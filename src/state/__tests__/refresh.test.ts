@@ -63,6 +63,20 @@ test('after a long absence it reads all that it missed, and then only three nigh
   expect(app.services.health.reads.at(-1).start).toBeGreaterThan(at(0, '2027-01-03'));
 });
 
+test('a backlog that arrives while sleep cannot be read gets its sleep on the next run', async () => {
+  const app = await freshInstall({
+    contents: contentsFor(weeks(2)),
+    problems: { glucose: 'denied' },
+  });
+  await finishWelcome(app);
+  await refresh(app);
+  app.services.health.problems = { sleep: 'failed' };
+  await refresh(app);
+  app.services.health.problems = {};
+  await refresh(app);
+  expect(stateOf(app).nights.map((night) => night.sleepSource)).toEqual(Array(14).fill('stages'));
+});
+
 test('back-filled readings and late sleep change a stored night', async () => {
   const app = await appWith([{ ...DAWN, gap: [1, 5], sleep: [] }, DAWN, DAWN]);
   expect(stateOf(app).nights[0].classification).toBe('insufficient');
