@@ -1,4 +1,4 @@
-export const space = { hair: 4, tight: 8, base: 16, wide: 24, section: 32 } as const;
+export const space = { hair: 4, tight: 8, snug: 12, base: 16, wide: 24, section: 32 } as const;
 
 export const corner = { field: 14, notice: 18, card: 24, pill: 999 } as const;
 

@@ -1,5 +1,12 @@
 import { breathe, within } from '@/core/async';
-import { datesIn, isWithin, rangeAround, shiftDate, type DateRange } from '@/core/calendar/dates';
+import {
+  datesIn,
+  isWithin,
+  rangeAround,
+  shiftDate,
+  widened,
+  type DateRange,
+} from '@/core/calendar/dates';
 import { phoneZone } from '@/core/calendar/zone';
 import type { DateOrder } from '@/core/importer/dateOrder';
 import { readExport, type ExportReading, type MonitorExport } from '@/core/importer/readExport';
@@ -15,11 +22,6 @@ import { importText } from '@/i18n/catalogue/import';
 import { withStorage, type App } from './app';
 import { inSlices, loadAfresh } from './loading';
 import { itemsOf, READ_TIME_LIMIT, startOfRead } from './refresh';
-
-/** A night's record reaches into the days on both sides of it. */
-function widened({ from, to }: DateRange, days: number): DateRange {
-  return { from: shiftDate(from, -days), to: shiftDate(to, days) };
-}
 
 export function previewImport(
   app: App,
@@ -56,6 +58,7 @@ export async function importReadings(
     startOfRead(from),
     startOfRead(shiftDate(to, 4)),
   ];
+  // A night's record reaches into the days on both sides of it.
   const reached = widened(found.dates, 1);
   const allSleep = itemsOf(
     await within(READ_TIME_LIMIT, services.health.getSleepSamples(...spanOf(reached))),

@@ -61,3 +61,8 @@ export function isWithin(date: NightDate, { from, to }: DateRange): boolean {
 export function rangeAround(a: DateRange, b: DateRange): DateRange {
   return { from: a.from < b.from ? a.from : b.from, to: a.to > b.to ? a.to : b.to };
 }
+
+/** The range with more days on both sides. */
+export function widened({ from, to }: DateRange, days: number): DateRange {
+  return { from: shiftDate(from, -days), to: shiftDate(to, days) };
+}

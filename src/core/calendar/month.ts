@@ -1,6 +1,9 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { datesIn, phoneDate, weekdayOf, type DateRange, type NightDate } from './dates';
 
+/** How each month's English name begins, for reading dates that people have written. */
+export const MONTH_STEMS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+
 export function monthOf(date: NightDate): DateRange {
   const first = new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, 1, 12);
   return { from: phoneDate(first.getTime()), to: phoneDate(endOfMonth(first).getTime()) };

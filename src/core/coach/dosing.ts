@@ -1,4 +1,4 @@
-import { CHANGE, MEDICINE } from './vocabulary';
+import { CHANGE, MEDICINE, NAMES_A_MEDICINE } from './vocabulary';
 
 const ASKS =
   '\\b(?:should(?:nt)?|shall|ought|must i|(?:can|could|may) (?:i|we|he|she)|(?:do|does|will) (?:i|we|he|she) (?:need|have to)|(?:is|would) it (?:be )?(?:ok|okay|alright|fine|safe|wise|bad|dangerous|time|worth|(?:better|best|possible|a good idea) to)|(?:ok|okay|safe|time|ready|how|when|need|want|wanna|like|going|plan|planning|about) to|what (?:happens )?if|would you|if you were|(?:thinking|think) (?:of|about)|considering|recommend\\w*|suggest\\w*|advi[sc]e)\\b';
@@ -35,8 +35,6 @@ const WANTS_A_VERDICT =
   /\b(?:good|better|best|ideal|worse|safer?|necessary|needed|problem|ok|okay)\b/;
 const OWN_RESULTS =
   /\b(?:was|were|did|has|have|since|am i|after|before|rises?|sugars?|glucose|numbers?|readings?|nights|mornings|score)\b/;
-
-const NAMES_A_MEDICINE = new RegExp(MEDICINE);
 
 /** What the user already does or did is background, not a question about changing it. */
 const BACKGROUND = new RegExp(

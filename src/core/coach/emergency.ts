@@ -1,4 +1,5 @@
-import { LOW_MGDL, MGDL_PER_MMOL } from '../clinical';
+import { LOW_MGDL } from '../clinical';
+import { toMgdl } from '../units';
 import { anyOf, DANGER_WORDS, MEDICINE, SYMPTOM_WORDS } from './vocabulary';
 
 const URGENT_HIGH_MGDL = 300;
@@ -72,7 +73,7 @@ const IN_THAT_STATE =
 function givesUrgentFigure(clause: string): boolean {
   return [...clause.matchAll(FIGURE)].some(([, wordBefore = '', written]) => {
     const figure = Number(written);
-    const mgdl = figure < LARGEST_MMOL ? Math.round(figure * MGDL_PER_MMOL) : figure;
+    const mgdl = figure < LARGEST_MMOL ? Math.round(toMgdl(figure, 'mmol/L')) : figure;
     return !NOT_A_READING.test(wordBefore) && (mgdl < LOW_MGDL || mgdl >= URGENT_HIGH_MGDL);
   });
 }

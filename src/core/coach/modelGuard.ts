@@ -1,8 +1,9 @@
 // A model's answer is shown only if it passes all of this. A wrong refusal costs little: the rules answer instead.
+import { MONTH_STEMS } from '../calendar/month';
 import type { Classification } from '../night/night';
 import { normalize } from './normalize';
 import { mendSlips } from './slips';
-import { CHANGE, MEDICINE } from './vocabulary';
+import { CHANGE, NAMES_A_MEDICINE } from './vocabulary';
 
 /** What the model was told. */
 export interface Briefing {
@@ -20,7 +21,6 @@ const TAG_AND_CARD_NAMES =
 const REFERRAL =
   /\b(?:please |you (?:should|could|can|may want to) )?(?:consult|ask|see|tell|(?:talk|speak) (?:to|with)|(?:discuss|share) (?:this|it|these) with) (?:your|a) (?:clinician|doctor|care team|healthcare provider)(?: before changing your treatment)?/g;
 
-const NAMES_A_MEDICINE = new RegExp(MEDICINE);
 const ADVISES = new RegExp(
   `\\b(?:should\\w*|ought|must|recommend\\w*|advis\\w+|advice|consider\\w*|try|trying|i suggest|id suggest|avoid\\w*|(?:need|want|better|best|safe|time|wise|idea|sure|have|fine|ok|okay|helps?) to|worth|(?:may|might|could|would|will|can) (?:also )?(?:help|benefit|fix|prevent|need)|you (?:can|could|may|might|need)|take|taking|inject|injecting|titrat\\w+|skip\\w*|doubl(?:e|ing)|halv(?:e|ing))\\b|(?:^|; |: |\\b(?:so|just|please|dont|do not|never) )${CHANGE}`,
 );
@@ -31,7 +31,7 @@ const JUDGES =
   /\b(?:normal|healthy|harmless|nothing to worry|diagnos\w+|you have (?:diabetes|prediabetes))\b/;
 
 const CLOCK_TIME = /\d{1,2}:\d\d/g;
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH = `(?:${MONTH_STEMS.join('|')})[a-z]*`;
 /** A count, a share, a length of time or a date: any number that is not glucose. */
 const OTHER_NUMBER = new RegExp(
   `[\\d.]+(?: (?:out )?of (?:the |your )?(?:last |past )?\\d+)?(?: ?%| (?:analyzable )?(?:percent|nights?|days?|weeks?|h|hours?|min|minutes?|times)\\b)|\\b(?:day|${MONTH}) \\d\\d?\\b(?![.\\d]| m)|\\d\\d? (?:(?:st|nd|rd|th) )?${MONTH}\\b|\\b20\\d\\d\\b`,

@@ -1,4 +1,5 @@
 import { isNightDate, shiftDate, weekdayOf, type NightDate } from '../calendar/dates';
+import { MONTH_STEMS } from '../calendar/month';
 
 /** The time that a question names. With neither part, each subject has its own default. */
 export interface Scope {
@@ -7,8 +8,7 @@ export interface Scope {
 }
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const MONTH = `(${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`;
+const MONTH = `(${MONTH_STEMS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`;
 const DAY_OF_MONTH = '([0-3]?\\d)(?: (?:st|nd|rd|th))?';
 const CALENDAR_DATE = new RegExp(
   `\\b(?:${MONTH} ${DAY_OF_MONTH}|${DAY_OF_MONTH} (?:of )?${MONTH})\\b`,
@@ -29,7 +29,7 @@ function nightNamed(
 ): NightDate | undefined {
   const date = CALENDAR_DATE.exec(question);
   if (date) {
-    const monthDay = [MONTHS.indexOf(date[1] ?? date[4]) + 1, date[2] ?? date[3]]
+    const monthDay = [MONTH_STEMS.indexOf(date[1] ?? date[4]) + 1, date[2] ?? date[3]]
       .map((part) => String(part).padStart(2, '0'))
       .join('-');
     const year = Number(lastNight.slice(0, 4)) - (monthDay > lastNight.slice(5) ? 1 : 0);

@@ -33,6 +33,7 @@ const MEDICINE_WORDS = list(`
 );
 
 export const MEDICINE = anyOf([...MEDICINE_NAMES, ...MEDICINE_WORDS]);
+export const NAMES_A_MEDICINE = new RegExp(MEDICINE);
 
 const CHANGE_WORDS = list(`
   take taking increase increasing raise raising up upping lower lowering reduce reducing decrease

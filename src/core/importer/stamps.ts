@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../calendar/durations';
+import { MONTH_STEMS } from '../calendar/month';
 
 /** A date's three numbers as written. Unless the year comes first, their order is not yet known. */
 export interface WrittenDay {
@@ -15,7 +16,6 @@ export interface Stamp {
   offset: number | null;
 }
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const STAMP =
   /^(.{5,30}?)[T\s,]+(\d\d?)[:.](\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(?:(z|utc|gmt)?([+-])(\d\d):?(\d\d)?|(z|utc|gmt))?$/i;
 const NUMBERED_DAY = /^(\d{1,4})[-/. ]+(\d\d?)[-/. ]+(\d{1,4})\.?$/;
@@ -24,7 +24,7 @@ const SERIAL = /^[3-6]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
 
 function withMonthName(text: string): WrittenDay | null {
-  const month = MONTHS.findIndex((name) => text.toLowerCase().includes(name)) + 1;
+  const month = MONTH_STEMS.findIndex((name) => text.toLowerCase().includes(name)) + 1;
   const numbers = text.match(/\d+/g);
   if (month === 0 || numbers?.length !== 2) return null;
   const [day, year] = (numbers[0].length === 4 ? numbers.reverse() : numbers).map(Number);

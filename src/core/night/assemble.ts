@@ -1,5 +1,5 @@
 import { bisector, max } from 'd3-array';
-import { datesIn, phoneDate, shiftDate, type DateRange, type NightDate } from '../calendar/dates';
+import { datesIn, phoneDate, widened, type DateRange, type NightDate } from '../calendar/dates';
 import { comesWithin, lengthOf, spanAround, type TimeSpan } from '../calendar/durations';
 import { AFTER_WAKING, BEFORE_BED, LONGEST_CHOSEN_SLEEP, NEARBY_SLEEP } from '../clinical';
 import type { SleepSample } from '../health';
@@ -30,16 +30,19 @@ export function datesReached({ feed, sleep }: Pick<Delivery, 'feed' | 'sleep'>):
   const spans = read ? [read, ...sleep] : sleep;
   if (spans.length === 0) return null;
   const { start, end } = spanAround(spans[0], spans);
-  return { from: shiftDate(phoneDate(start), -1), to: shiftDate(phoneDate(end), 1) };
+  return widened({ from: phoneDate(start), to: phoneDate(end) }, 1);
+}
+
+/** The day, and the whole of every sleep that starts in it. */
+function ownTimeOf(day: TimeSpan, sessions: readonly TimeSpan[]): TimeSpan {
+  const own = sessions.filter((session) => startsIn(day, session));
+  return spanAround(day, own);
 }
 
 /** Any window that this night could be given, by a tracker or by the user, lies in here. */
 function possibleWindows(day: TimeSpan, sessions: readonly TimeSpan[]): TimeSpan {
   const chosen = { start: day.start, end: day.end + LONGEST_CHOSEN_SLEEP };
-  return spanAround(
-    chosen,
-    sessions.filter((session) => startsIn(day, session)),
-  );
+  return spanAround(chosen, [ownTimeOf(day, sessions)]);
 }
 
 /** Finds a night's own sessions, and those that could come near its window. */
@@ -120,7 +123,7 @@ export function assembleNights(
   const { feed, now, feedFrom = '', sleepFrom = '' } = delivery;
   const findSessions = sessionFinder(mergeSleep(delivery.sleep));
   const known = new Map(storedRecords.map((record) => [record.date, record]));
-  const dates = datesIn({ from: shiftDate(range.from, -1), to: shiftDate(range.to, 1) });
+  const dates = datesIn(widened(range, 1));
   const assembled: NightRecord[] = [];
 
   for (let index = 1; index < dates.length - 1; index++) {
@@ -134,10 +137,7 @@ export function assembleNights(
     const finder = date >= sleepFrom ? findSessions : null;
     const { frame, sessions } = settleSleep(phoneFrame, stored, finder, now, around);
 
-    const ownTime = spanAround(
-      frame.day,
-      sessions.filter((session) => startsIn(frame.day, session)),
-    );
+    const ownTime = ownTimeOf(frame.day, sessions);
     const isEmpty = ![feed.sensor, feed.fingerSticks].some((each) => hasReadingsIn(each, ownTime));
     if (!stored && isEmpty) continue;
 

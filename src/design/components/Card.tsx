@@ -55,6 +55,6 @@ export function Divider(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.card, padding: space.base, gap: space.tight + space.hair },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.tight + space.hair },
+  card: { borderRadius: corner.card, padding: space.base, gap: space.snug },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.snug },
 });

@@ -41,5 +41,5 @@ export function Notice({ text, tone = 'info', children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: space.tight + space.hair, borderRadius: corner.notice },
+  notice: { padding: space.snug, borderRadius: corner.notice },
 });

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     minHeight: control.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.tight + space.hair,
+    gap: space.snug,
   },
   switch: { height: 28 },
 });

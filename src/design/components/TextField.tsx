@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   field: {
     minHeight: control.touch,
     minWidth: 0,
-    paddingHorizontal: space.tight + space.hair,
+    paddingHorizontal: space.snug,
     paddingVertical: space.tight,
     borderWidth: 1,
     borderRadius: corner.field,

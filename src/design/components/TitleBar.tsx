@@ -47,6 +47,6 @@ export function TitleBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { columnGap: space.tight + space.hair },
+  bar: { columnGap: space.snug },
   words: { flexGrow: 1, flexShrink: 1 },
 });

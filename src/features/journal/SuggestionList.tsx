@@ -64,7 +64,7 @@ export function SuggestionList({ offered, notes, chosen, onToggle }: Props): Rea
 
 const styles = StyleSheet.create({
   suggestion: {
-    paddingHorizontal: space.tight + space.hair,
+    paddingHorizontal: space.snug,
     paddingVertical: space.tight,
     borderWidth: 2,
     borderRadius: corner.notice,

@@ -38,7 +38,7 @@ export function NightJournal({ date }: { date: NightDate }): ReactElement | null
 
 const styles = StyleSheet.create({
   tag: {
-    paddingHorizontal: space.tight + space.hair,
+    paddingHorizontal: space.snug,
     paddingVertical: 6,
     borderRadius: corner.notice,
   },

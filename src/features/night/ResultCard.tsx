@@ -57,7 +57,7 @@ export function ResultCard({ night }: { night: NightAnalysis }): ReactElement {
 const styles = StyleSheet.create({
   pill: {
     minHeight: 36,
-    paddingHorizontal: space.tight + space.hair,
+    paddingHorizontal: space.snug,
     paddingVertical: space.hair,
     borderRadius: corner.notice,
   },

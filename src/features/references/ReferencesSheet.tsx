@@ -64,5 +64,5 @@ export function ReferencesSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  citation: { padding: space.tight + space.hair, borderRadius: corner.notice },
+  citation: { padding: space.snug, borderRadius: corner.notice },
 });

@@ -3,6 +3,7 @@ import { daysBetween, type NightDate } from '@/core/calendar/dates';
 import { lengthOf, MINUTE } from '@/core/calendar/durations';
 import { LOW_MGDL, MIN_COVERAGE_PCT, STELO_FLOOR_MGDL, VERY_LOW_MGDL } from '@/core/clinical';
 import {
+  hasAnyLow,
   isAnalyzable,
   type AnalyzableNight,
   type NightAnalysis,
@@ -140,7 +141,7 @@ function patternSentence(night: AnalyzableNight, format: Format): string {
   }
   if (night.classification === 'somogyi') return `Low, then a rise: ${course}${end}`;
   if (night.classification === 'dawn') {
-    const noLow = !night.low && !night.lowFingerStick && !mayHideLow(night);
+    const noLow = !hasAnyLow(night) && !mayHideLow(night);
     return `Rose ${course}${noLow ? ', with no low before it' : ''}${end}`;
   }
   if (night.riseMgdl <= 0) return `No rise: ${course}${end}`;
